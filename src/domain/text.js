@@ -1,0 +1,34 @@
+import deburr from 'lodash/deburr';
+
+const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** Orders names ignoring case and accents, with "Team 2" before "Team 10". */
+export function compareNames(firstName, secondName) {
+  return nameCollator.compare(firstName, secondName);
+}
+
+/** Returns the key under which two names count as equal: trimmed and case-insensitive. */
+export function toNameKey(name) {
+  return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Returns the name key without accents. A text matches when its key includes the query's key. */
+export function toSearchKey(text) {
+  return deburr(toNameKey(text).normalize('NFD'));
+}
+
+export function formatInteger(integer) {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Formats a count with its noun: "1 lap", "1,200 laps". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats "Ines", "Ines and Lena", "Ines, Lena and Sam" or "Ines, Lena and 4 others". */
+export function formatNameList(names) {
+  const items =
+    names.length > 3 ? [names[0], names[1], formatCount(names.length - 2, 'other')] : names;
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
