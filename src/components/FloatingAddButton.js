@@ -1,0 +1,33 @@
+import { createStylesHook } from '../theme/ThemeContext';
+import { GUTTER, radii } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const SIZE = 56;
+
+/** The bottom padding with which a list's last item scrolls clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = SIZE + GUTTER * 2;
+
+export function FloatingAddButton({ label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name="plus" size={28} color="onAccent" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    position: 'absolute',
+    right: GUTTER,
+    bottom: GUTTER,
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    boxShadow: '0 4px 18px rgba(255, 204, 0, 0.35)',
+  },
+}));

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { createStylesHook } from '../../theme/ThemeContext';
+import { GUTTER, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { useBottomPadding } from './useBottomPadding';
+
+/** The bottom bar of a screen's main buttons. `hint` says why one of them is disabled. */
+export function ActionBar({ hint, children }) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      {hint ? (
+        <AppText variant="caption" color="textMuted" isCentered>
+          {hint}
+        </AppText>
+      ) : null}
+      <Row gap={10}>{children}</Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));
