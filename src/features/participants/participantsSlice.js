@@ -1,0 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareNames, toSearchKey } from '../../domain/text';
+import { collectionAdapter, createCollectionReducer } from '../../store/createCollectionReducer';
+
+export const participantsReducer = createCollectionReducer('participants');
+
+export const {
+  selectAll: selectParticipants,
+  selectById: selectParticipant,
+  selectEntities: selectParticipantsById,
+  selectTotal: selectParticipantCount,
+} = collectionAdapter.getSelectors(state => state.participants);
+
+/** Returns `[{ participant, searchKey }]` sorted by name. The key covers name and gamer tag. */
+export const selectParticipantSearchIndex = createSelector([selectParticipants], participants =>
+  [...participants]
+    .sort((first, second) => compareNames(first.displayName, second.displayName))
+    .map(participant => ({
+      participant,
+      searchKey: toSearchKey(`${participant.displayName} ${participant.gamerTag}`),
+    })),
+);

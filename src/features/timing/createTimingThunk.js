@@ -1,0 +1,47 @@
+import { assertLive } from '../../domain/eventStatus';
+import { applyUndoStep, createUndoStep } from '../../domain/undo';
+import { createWriteThunk } from '../../store/createWriteThunk';
+import { toastShown } from '../../store/toastSlice';
+import { loadEventData } from '../events/loadEventData';
+import { selectStanding } from './standingsSelectors';
+import { selectLastUndoStep, undoStepPopped, undoStepPushed } from './undoSlice';
+
+/**
+ * Returns the thunk creator of an undoable change to a live event's entrants. Its payload has
+ * `eventId`, and `entrantId` where the change concerns one entrant.
+ *
+ * - `update(eventData, payload)` returns the new event data, or throws a RuleError.
+ * - `describe(payload, standing)` returns `{ message, undoDescription }`. `standing` is the
+ *   entrant's after the change, and `undoDescription` completes the sentence "Undid …".
+ */
+export function createTimingThunk(update, describe) {
+  return createWriteThunk(async (payload, { dispatch, getState, commitChanges }) => {
+    const { eventId, entrantId } = payload;
+    const before = await dispatch(loadEventData(eventId));
+    assertLive(before.event);
+    const after = update(before, payload);
+    await commitChanges([{ collection: 'events', before, after }]);
+
+    const { message, undoDescription } = describe(
+      payload,
+      selectStanding(getState(), eventId, entrantId),
+    );
+    dispatch(undoStepPushed({ eventId, step: createUndoStep(before, after, undoDescription) }));
+    dispatch(toastShown({ message, action: { type: 'undo', eventId } }));
+    return after;
+  });
+}
+
+export const undoLastChange = createWriteThunk(
+  async ({ eventId }, { dispatch, getState, commitChanges }) => {
+    const step = selectLastUndoStep(getState(), eventId);
+    if (!step) {
+      dispatch(toastShown({ tone: 'info', message: 'Nothing to undo' }));
+      return;
+    }
+    const before = await dispatch(loadEventData(eventId));
+    await commitChanges([{ collection: 'events', before, after: applyUndoStep(before, step) }]);
+    dispatch(undoStepPopped(eventId));
+    dispatch(toastShown({ tone: 'info', message: `Undid ${step.description}` }));
+  },
+);
