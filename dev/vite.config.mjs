@@ -19,16 +19,18 @@ const jsxInJsPlugin = {
 const babelPackagesPlugin = {
   name: 'babel-packages',
   transform: {
-    filter: { id: /node_modules\/react-native-(draggable-flatlist|confetti-cannon)\/.*\.js$/ },
+    filter: { id: /node_modules\/react-native-(draggable-flatlist|confetti-cannon)\/.*\.js/ },
     async handler(code, id) {
+      const [filename] = id.split('?');
       const options = {
-        filename: id,
+        filename,
         babelrc: false,
         configFile: false,
         parserOpts: { plugins: ['jsx'] },
         plugins: ['@babel/plugin-transform-flow-strip-types', 'react-native-worklets/plugin'],
       };
-      return { code: (await transformAsync(code, options)).code, map: null };
+      const compiled = await transformAsync(code, options);
+      return transformWithOxc(compiled.code, filename, { lang: 'jsx' });
     },
   },
 };
@@ -43,6 +45,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The optimizer parses a package's entry before any plugin has removed its Flow types.
+    exclude: ['react-native-confetti-cannon'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       resolve: { extensions: EXTENSIONS },
