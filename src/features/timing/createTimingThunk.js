@@ -11,7 +11,7 @@ import { selectLastUndoStep, undoStepPopped, undoStepPushed } from './undoSlice'
  * `eventId`, and `entrantId` where the change concerns one entrant.
  *
  * - `update(eventData, payload)` returns the new event data, or throws a RuleError.
- * - `describe(payload, standing)` returns `{ message, undoDescription }`. `standing` is the
+ * - `describe(payload, standing)` returns a toast with an `undoDescription`. `standing` is the
  *   entrant's after the change, and `undoDescription` completes the sentence "Undid …".
  */
 export function createTimingThunk(update, describe) {
@@ -22,12 +22,12 @@ export function createTimingThunk(update, describe) {
     const after = update(before, payload);
     await commitChanges([{ collection: 'events', before, after }]);
 
-    const { message, undoDescription } = describe(
+    const { undoDescription, ...toast } = describe(
       payload,
       selectStanding(getState(), eventId, entrantId),
     );
     dispatch(undoStepPushed({ eventId, step: createUndoStep(before, after, undoDescription) }));
-    dispatch(toastShown({ message, action: { type: 'undo', eventId } }));
+    dispatch(toastShown({ ...toast, action: { type: 'undo', eventId } }));
     return after;
   });
 }
