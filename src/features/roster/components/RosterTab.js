@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { CardList } from '../../../components/CardList';
+import { EmptyState, EmptyStateContent } from '../../../components/EmptyState';
+import { Fill } from '../../../components/Fill';
+import { SearchField } from '../../../components/form/SearchField';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { isClosed } from '../../../domain/event';
+import { formatPlayerCount } from '../../../domain/eventLabels';
+import { formatRoleCounts } from '../../../domain/rosterLabels';
+import { selectEventRoles } from '../../catalog/catalogSlice';
+import { selectEvent } from '../../events/eventsSlice';
+import { selectRosterEntries } from '../rosterSelectors';
+import { useSearch } from '../useSearch';
+import { useSendInvite } from '../useSendInvite';
+import { MemberSheet } from './MemberSheet';
+import { RosterRow } from './RosterRow';
+import { TabSummary } from './TabSummary';
+
+const getEntryId = ({ participant }) => participant.id;
+const getEntryText = ({ participant, team }) =>
+  [participant.displayName, participant.gamerTag, team?.name, team?.tag].join(' ');
+
+export function RosterTab({ eventId }) {
+  const navigation = useNavigation();
+  const event = useSelector(state => selectEvent(state, eventId));
+  const entries = useSelector(state => selectRosterEntries(state, eventId));
+  const roles = useSelector(selectEventRoles);
+  const sendInvite = useSendInvite(eventId);
+  const { query, setQuery, matches, isSearchable } = useSearch(entries, getEntryText);
+  const [openParticipantId, setOpenParticipantId] = useState(null);
+  if (!event) {
+    return null;
+  }
+
+  const openAddParticipants = () => navigation.navigate('AddParticipants', { eventId });
+  const openImport = () => navigation.navigate('Import', { eventId, kind: 'roster' });
+
+  if (entries.length === 0) {
+    return isClosed(event) ? (
+      <EmptyState
+        icon="account-multiple-outline"
+        tone="neutral"
+        title="Nobody on the roster"
+        message="Duplicate this event to run it with a new roster."
+      />
+    ) : (
+      <EmptyState
+        icon="account-multiple-plus-outline"
+        title="Who’s playing?"
+        message="Type their names one after another, or import a sign-up sheet."
+      >
+        <Row>
+          <Button
+            label="Import"
+            icon="tray-arrow-down"
+            variant="secondary"
+            flex={2}
+            onPress={openImport}
+            accessibilityLabel="Import roster"
+          />
+          <Button
+            label="Add people"
+            icon="account-plus-outline"
+            flex={3}
+            onPress={openAddParticipants}
+          />
+        </Row>
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Fill>
+      <CardList
+        items={matches}
+        getKey={getEntryId}
+        renderRow={entry => (
+          <RosterRow
+            {...entry}
+            isTeamEvent={event.entrantType === 'team'}
+            onPress={setOpenParticipantId}
+            onInvitePress={isClosed(event) ? undefined : sendInvite}
+          />
+        )}
+        header={
+          <>
+            <TabSummary
+              title={formatPlayerCount(event)}
+              caption={formatRoleCounts(event, roles) || 'No host'}
+            >
+              {!isClosed(event) && (
+                <IconButton icon="tray-arrow-down" label="Import roster" onPress={openImport} />
+              )}
+              <Button
+                label="Add people"
+                icon="account-plus-outline"
+                variant="secondary"
+                isCompact
+                onPress={openAddParticipants}
+              />
+            </TabSummary>
+            {isSearchable && (
+              <SearchField label="Search roster" value={query} onChange={setQuery} />
+            )}
+          </>
+        }
+        emptyState={
+          <EmptyStateContent
+            icon="account-search-outline"
+            title="No match"
+            message={`Nobody on the roster matches “${query.trim()}”.`}
+          >
+            <Button label="Show everyone" variant="secondary" onPress={() => setQuery('')} />
+          </EmptyStateContent>
+        }
+      />
+      {openParticipantId !== null && (
+        <MemberSheet
+          event={event}
+          participantId={openParticipantId}
+          onClose={() => setOpenParticipantId(null)}
+        />
+      )}
+    </Fill>
+  );
+}
