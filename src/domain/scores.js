@@ -2,12 +2,13 @@ import sortBy from 'lodash/sortBy';
 import { updateEntrants } from './entrant';
 import { MAX_SCORE } from './limits';
 
-export const SCORE_FORMAT_MESSAGE = `Enter a whole number from −${MAX_SCORE} to ${MAX_SCORE}`;
-
-/** Returns the whole number in `text` if it is a valid score, otherwise null. */
-export function parseScore(text) {
+/** Returns `{ value }` for a valid typed score, or `{ error }` with the message to show. */
+export function parseScoreInput({ text }) {
   // `|| 0` turns negative zero into zero.
-  return /^-?\d+$/.test(text.trim()) && Math.abs(text) <= MAX_SCORE ? Number(text) || 0 : null;
+  const value = Number(text) || 0;
+  return /^-?\d+$/.test(text.trim()) && Math.abs(value) <= MAX_SCORE
+    ? { value }
+    : { error: `Enter a whole number from −${MAX_SCORE} to ${MAX_SCORE}` };
 }
 
 export function findScore(scores, round) {

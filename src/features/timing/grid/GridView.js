@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Fill } from '../../../components/Fill';
+import { usesLaps } from '../../../domain/event';
+import { CellEntrySheet } from '../entry/CellEntrySheet';
+import { GridFooter } from './GridFooter';
+import { selectMatchingEntrantIds, selectSuggestedCell } from './gridSelectors';
+import { GridToolbar } from './GridToolbar';
+import { ValueGrid } from './ValueGrid';
+
+/** Live Control's editable grid, which opens on the current round. */
+export function GridView({ event, onEntrantPress }) {
+  const store = useStore();
+  const [round, setRound] = useState(event.currentRound);
+  const [query, setQuery] = useState('');
+  const entrantIds = useSelector(state => selectMatchingEntrantIds(state, event.id, query));
+  const suggestedCell = useSelector(state => selectSuggestedCell(state, event.id, query, round));
+  const [revealedCell, setRevealedCell] = useState(suggestedCell);
+  const [openCell, setOpenCell] = useState(null);
+
+  const handleRoundChange = useCallback(
+    nextRound => {
+      setRound(nextRound);
+      setRevealedCell(selectSuggestedCell(store.getState(), event.id, '', nextRound));
+    },
+    [event.id, store],
+  );
+
+  function handleSheetClose(lastCell) {
+    setOpenCell(null);
+    setRevealedCell(lastCell);
+  }
+
+  return (
+    <Fill>
+      <GridToolbar
+        event={event}
+        round={round}
+        query={query}
+        onRoundChange={handleRoundChange}
+        onQueryChange={setQuery}
+      />
+      {entrantIds.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title="No entrant matches"
+          message="Check the spelling, or search for their gamer tag."
+        >
+          <Button label="Show everyone" variant="secondary" onPress={() => setQuery('')} />
+        </EmptyState>
+      ) : (
+        <>
+          <ValueGrid
+            event={event}
+            entrantIds={entrantIds}
+            round={round}
+            suggestedCell={suggestedCell}
+            revealedCell={revealedCell}
+            onCellPress={setOpenCell}
+            onEntrantPress={onEntrantPress}
+          />
+          {usesLaps(event) && <GridFooter eventId={event.id} round={round} />}
+        </>
+      )}
+      {openCell && (
+        <CellEntrySheet event={event} cell={openCell} query={query} onClose={handleSheetClose} />
+      )}
+    </Fill>
+  );
+}
