@@ -1,10 +1,23 @@
+import { useSelector } from 'react-redux';
+import { Fill } from '../../../components/Fill';
 import { Screen } from '../../../components/layout/Screen';
-import { TabHeader } from '../../../components/layout/TabHeader';
+import { EventActionBar } from '../detail/EventActionBar';
+import { EventDetailHeader } from '../detail/EventDetailHeader';
+import { EventNotes } from '../detail/EventNotes';
+import { selectEvent } from '../eventsSlice';
 
-export function EventDetailScreen() {
+export function EventDetailScreen({ route }) {
+  const event = useSelector(state => selectEvent(state, route.params.eventId));
+  // A deleted event's screen stays mounted until its closing transition ends.
+  if (!event) {
+    return <Screen />;
+  }
   return (
-    <Screen>
-      <TabHeader title="EventDetail" />
+    <Screen isFullBleed>
+      <EventDetailHeader event={event} />
+      <EventNotes event={event} />
+      <Fill />
+      <EventActionBar event={event} />
     </Screen>
   );
 }

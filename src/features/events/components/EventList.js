@@ -1,0 +1,33 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingAddButton';
+import { GUTTER, spacing } from '../../../theme/tokens';
+import { EventCard } from './EventCard';
+
+const getEventKey = event => event.id;
+
+function renderEvent({ item: event }) {
+  return (
+    <View style={styles.item}>
+      <EventCard event={event} />
+    </View>
+  );
+}
+
+export function EventList({ events, ref }) {
+  return (
+    <FlashList
+      ref={ref}
+      data={events}
+      keyExtractor={getEventKey}
+      renderItem={renderEvent}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  item: { paddingHorizontal: GUTTER, paddingBottom: spacing.md },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyStateContent } from '../../../components/EmptyState';
+import { Row } from '../../../components/Row';
+import { spacing } from '../../../theme/tokens';
+import { EventCard } from '../../events/components/EventCard';
+
+/** The next event to start, or an empty state without `event`. */
+export function NextEventSection({ event }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Row style={styles.header}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          Next up
+        </AppText>
+        <Button
+          isCompact
+          variant="text"
+          label="All events"
+          onPress={() => navigation.navigate('Events', { segment: event ? 'upcoming' : 'past' })}
+        />
+      </Row>
+      {event ? (
+        <EventCard event={event} />
+      ) : (
+        <Card>
+          <EmptyStateContent
+            icon="calendar-blank-outline"
+            title="Nothing coming up"
+            message="Plan a new event, or duplicate a past one to keep its roster."
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins cancel the padding that makes the text button a full touch target.
+  header: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  title: { flex: 1, fontSize: 18 },
+});

@@ -1,0 +1,20 @@
+import { formatGap } from '../../domain/standingLabels';
+import { hasManualOrder, hasRankingValue, isRanked } from '../../domain/standings';
+import { selectStandings } from '../timing/standingsSelectors';
+
+const LEADER_COUNT = 3;
+
+/**
+ * Returns what the live card shows of the top three, omitting entrants whom nothing ranks yet.
+ * Select it with a deep comparison, so that a saved lap that changes no row renders nothing.
+ */
+export function selectLeaderRows(state, event) {
+  const leaders = selectStandings(state, event.id).slice(0, LEADER_COUNT).filter(isRanked);
+  return leaders
+    .filter(standing => hasManualOrder(leaders) || hasRankingValue(standing, event.rankingMethod))
+    .map(standing => {
+      const { id, position, name, tag, color } = standing;
+      const gap = formatGap(standing, leaders[0], event.rankingMethod);
+      return { id, position, name, tag, color, gap };
+    });
+}
