@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import { Fill } from '../../../components/Fill';
 import { Screen } from '../../../components/layout/Screen';
 import { EventActionBar } from '../detail/EventActionBar';
 import { EventDetailHeader } from '../detail/EventDetailHeader';
+import { EventDetailTabs } from '../detail/EventDetailTabs';
 import { EventNotes } from '../detail/EventNotes';
 import { selectEvent } from '../eventsSlice';
 
@@ -16,7 +16,7 @@ export function EventDetailScreen({ route }) {
     <Screen isFullBleed>
       <EventDetailHeader event={event} />
       <EventNotes event={event} />
-      <Fill />
+      <EventDetailTabs key={event.id} event={event} />
       <EventActionBar event={event} />
     </Screen>
   );
