@@ -1,0 +1,76 @@
+import { useCallback, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { Icon } from '../../../components/Icon';
+import { useServices } from '../../../services/ServicesContext';
+import { GUTTER, spacing, TOUCH_TARGET } from '../../../theme/tokens';
+
+// The library reports a drop only after this spring has settled.
+const SPRING_CONFIG = { stiffness: 900, damping: 28, mass: 0.25, overshootClamping: true };
+// Limiting the pan gesture to the handles' column leaves every other touch to the scroll view.
+const DRAG_AREA = { right: 0, width: GUTTER + TOUCH_TARGET };
+
+/** Hidden from screen readers, which cannot drag: a row must offer another way to move. */
+export function DragHandle({ onDragStart }) {
+  return (
+    <Pressable
+      testID="drag-handle"
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={onDragStart}
+      style={styles.handle}
+    >
+      <Icon name="drag-horizontal-variant" size={22} color="textMuted" />
+    </Pressable>
+  );
+}
+
+/**
+ * A virtualized list of `ids` in rows of `rowHeight`, reordered by a DragHandle at their right edge.
+ *
+ * - `renderRow({ id, isDragging, onDragStart })` returns a row.
+ * - `onMove(id, index)` saves a drop. The dropped order shows until its promise resolves.
+ */
+export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
+  const { haptics } = useServices();
+  const [droppedIds, setDroppedIds] = useState(null);
+
+  const renderItem = useCallback(
+    ({ item, isActive, drag }) => renderRow({ id: item, isDragging: isActive, onDragStart: drag }),
+    [renderRow],
+  );
+
+  async function handleDragEnd({ data, from, to }) {
+    if (from !== to) {
+      setDroppedIds(data);
+      await onMove(data[to], to);
+      setDroppedIds(null);
+    }
+  }
+
+  return (
+    <DraggableFlatList
+      data={droppedIds ?? ids}
+      keyExtractor={id => id}
+      renderItem={renderItem}
+      getItemLayout={(data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      initialNumToRender={10}
+      windowSize={3}
+      animationConfig={SPRING_CONFIG}
+      dragHitSlop={DRAG_AREA}
+      onDragBegin={() => haptics.triggerHaptic('tap')}
+      onPlaceholderIndexChange={() => haptics.triggerHaptic('tap')}
+      onDragEnd={handleDragEnd}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingBottom: spacing.xs },
+  handle: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { ActionBar } from '../../../components/layout/ActionBar';
+import { useServices } from '../../../services/ServicesContext';
+import { startAllClocks } from './stopwatchThunks';
+import { useClockSummary } from './useClockSummary';
+import { useStopClock } from './useStopClock';
+
+export function StopwatchActions({ eventId, idleActions }) {
+  const dispatch = useDispatch();
+  const { clock, haptics } = useServices();
+  const { idleCount, runningCount } = useClockSummary(eventId);
+  const stopClock = useStopClock(eventId);
+  // The race is under way even if its start fails to save, so a retry reuses that instant.
+  const [unsavedInstant, setUnsavedInstant] = useState(null);
+
+  async function startAll(instant) {
+    const { isSuccess } = await dispatch(startAllClocks({ eventId, instant }));
+    haptics.triggerHaptic(isSuccess ? 'success' : 'error');
+    setUnsavedInstant(isSuccess ? null : instant);
+  }
+
+  if (unsavedInstant !== null && idleCount > 0) {
+    return (
+      <ActionBar hint="The start wasn’t saved. Retry counts from your first tap.">
+        <Button
+          label="Discard start"
+          variant="secondary"
+          flex={1}
+          onPress={() => setUnsavedInstant(null)}
+        />
+        <Button label="Retry" icon="refresh" flex={1} onPress={() => startAll(unsavedInstant)} />
+      </ActionBar>
+    );
+  }
+  return (
+    <ActionBar>
+      {runningCount > 0 && (
+        <Button label="Stop clock" icon="stop" variant="secondary" flex={1} onPress={stopClock} />
+      )}
+      {idleCount > 0 && (
+        <Button label="Start all" icon="play" flex={1} onPress={() => startAll(clock.getNow())} />
+      )}
+      {runningCount === 0 && idleCount === 0 && idleActions}
+    </ActionBar>
+  );
+}

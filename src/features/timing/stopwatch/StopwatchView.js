@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Fill } from '../../../components/Fill';
+import { useToastClearance } from '../../../components/overlay/ToastOffsetContext';
+import { GUTTER } from '../../../theme/tokens';
+import { selectEvent } from '../../events/eventsSlice';
+import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
+import { selectMatchingEntrantIds } from '../grid/gridSelectors';
+import { StopwatchActions } from './StopwatchActions';
+import { StopwatchHeader } from './StopwatchHeader';
+import { StopwatchTile } from './StopwatchTile';
+
+const TILE_GAP = 10;
+
+/** One tile an entrant, in roster order. `idleActions` shows once nobody has a lap left to time. */
+export function StopwatchView({ eventId, idleActions, onEntrantPress }) {
+  const event = useSelector(state => selectEvent(state, eventId));
+  const [query, setQuery] = useState('');
+  const entrantIds = useSelector(state => selectMatchingEntrantIds(state, eventId, query));
+
+  const isFocused = useIsFocused();
+  const [controlsHeight, setControlsHeight] = useState(null);
+  useToastClearance(isFocused ? controlsHeight : null);
+
+  const renderTile = useCallback(
+    ({ item: entrantId }) => (
+      <View style={styles.cell}>
+        <StopwatchTile event={event} entrantId={entrantId} onEntrantPress={onEntrantPress} />
+      </View>
+    ),
+    [event, onEntrantPress],
+  );
+
+  return (
+    <>
+      <StopwatchHeader event={event} query={query} onQueryChange={setQuery} />
+      <Fill onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
+        {entrantIds.length === 0 ? (
+          <NoMatchingEntrants onClearSearch={() => setQuery('')} />
+        ) : (
+          <FlashList
+            data={entrantIds}
+            keyExtractor={entrantId => entrantId}
+            renderItem={renderTile}
+            numColumns={2}
+            keyboardShouldPersistTaps="always"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.tiles}
+          />
+        )}
+        <StopwatchActions eventId={eventId} idleActions={idleActions} />
+      </Fill>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { paddingHorizontal: GUTTER - TILE_GAP / 2 },
+  cell: { paddingHorizontal: TILE_GAP / 2, paddingBottom: TILE_GAP },
+});
