@@ -1,10 +1,11 @@
-import { Screen } from '../../../components/layout/Screen';
-import { TabHeader } from '../../../components/layout/TabHeader';
+import { CatalogManager } from '../../catalog/components/CatalogManager';
 
-export function CategoriesAndModesScreen() {
+export function CategoriesAndModesScreen({ navigation }) {
   return (
-    <Screen>
-      <TabHeader title="CategoriesAndModes" />
-    </Screen>
+    <CatalogManager
+      title="Categories and modes"
+      collections={['categories', 'modes']}
+      onBack={navigation.goBack}
+    />
   );
 }

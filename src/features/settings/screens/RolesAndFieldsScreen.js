@@ -1,10 +1,11 @@
-import { Screen } from '../../../components/layout/Screen';
-import { TabHeader } from '../../../components/layout/TabHeader';
+import { CatalogManager } from '../../catalog/components/CatalogManager';
 
-export function RolesAndFieldsScreen() {
+export function RolesAndFieldsScreen({ navigation }) {
   return (
-    <Screen>
-      <TabHeader title="RolesAndFields" />
-    </Screen>
+    <CatalogManager
+      title="Roles and custom fields"
+      collections={['roles', 'customFields']}
+      onBack={navigation.goBack}
+    />
   );
 }

@@ -1,10 +1,30 @@
 import { Screen } from '../../../components/layout/Screen';
+import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Logo } from '../../../components/Logo';
+import { APP_VERSION } from '../appVersion';
+import { DisplaySection } from '../components/DisplaySection';
+import { EventSettingsSection } from '../components/EventSettingsSection';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <TabHeader title="Settings" />
+      <ScreenScrollView>
+        <EventSettingsSection />
+        <DisplaySection />
+        <ListGroup label="App">
+          <ListRow
+            leading={<Logo size={40} />}
+            title="About Lapcrown"
+            subtitle={`Version ${APP_VERSION}, privacy and licences`}
+            hasChevron
+            onPress={() => navigation.navigate('About')}
+          />
+        </ListGroup>
+      </ScreenScrollView>
     </Screen>
   );
 }
