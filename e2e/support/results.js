@@ -1,5 +1,14 @@
 import { expect } from '@playwright/test';
-import { expectToast, tapButton, tapDialogButton } from './app';
+import { buildEventCollections } from '../../test/builders';
+import { expectToast, openApp, tapButton, tapDialogButton } from './app';
+import { openResults } from './events';
+
+/** Starts the app with one finished event, built from `options`, and opens its Results. */
+export async function openFinishedResults(page, options) {
+  const collections = buildEventCollections({ ...options, status: 'finished' });
+  await openApp(page, { collections });
+  await openResults(page, collections.events[0].event.name);
+}
 
 // Runs in the page. Scrolls through the virtualized table and collects each row that it mounts.
 async function collectRows(listElement) {

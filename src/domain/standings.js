@@ -59,9 +59,12 @@ export function getLapSummary(lapTimes) {
   return summariesByLapTimes.get(lapTimes);
 }
 
-/** Returns `entrant` with `lapCount`, `totalMs`, `bestLapMs` and `totalScore`. */
+/**
+ * Returns `entrant` with `lapCount`, `totalMs`, `bestLapMs` and `totalScore`.
+ * A replay step passes a precomputed `lapSummary` in place of `lapTimes`.
+ */
 export function summarizeEntrant(entrant) {
-  const { lapCount, totalMs, bestLapMs } = getLapSummary(entrant.lapTimes);
+  const { lapCount, totalMs, bestLapMs } = entrant.lapSummary ?? getLapSummary(entrant.lapTimes);
   const totalScore = entrant.scores.length === 0 ? null : sumBy(entrant.scores, 'score');
   return { ...entrant, lapCount, totalMs, bestLapMs, totalScore };
 }

@@ -13,7 +13,13 @@ export function EntrantDetails({ standing, rankingMethod, isSingleLine }) {
         </ResultText>
       ) : null}
       {listMarks(standing, rankingMethod).map(({ text, color }) => (
-        <ResultText key={color} variant="caption" weight="semiBold" color={color}>
+        <ResultText
+          key={color}
+          variant="caption"
+          weight="semiBold"
+          color={color}
+          style={isSingleLine && styles.unshrinkable}
+        >
           {text}
         </ResultText>
       ))}
@@ -25,4 +31,5 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', columnGap: 6, overflow: 'hidden' },
   wrapping: { flexWrap: 'wrap' },
   tags: { flexShrink: 1 },
+  unshrinkable: { flexShrink: 0 },
 });

@@ -9,17 +9,13 @@ import { TableHeader } from '../table/TableHeader';
 import { TableNotes } from '../table/TableNotes';
 import { ProvisionalBanner } from './ProvisionalBanner';
 
-// The narrowest window, at a font scale of 1, that fits a name beside two value columns.
-const MIN_FULL_TABLE_WIDTH = 370;
-
 /** The podium above the virtualized results table. `header` scrolls with them. */
 export function ResultsList({ event, rows, header, isCelebrating }) {
   const { width, fontScale: systemFontScale } = useWindowDimensions();
   const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
-  const isNarrow = width / fontScale < MIN_FULL_TABLE_WIDTH;
   const table = useMemo(
-    () => createTable(rows, event.rankingMethod, { isNarrow, fontScale }),
-    [rows, event.rankingMethod, isNarrow, fontScale],
+    () => createTable(rows, event.rankingMethod, { width: width - 2 * GUTTER, fontScale }),
+    [rows, event.rankingMethod, width, fontScale],
   );
   return (
     <FlashList

@@ -4,9 +4,11 @@ import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/IconButton';
 import { ActionSheet } from '../../../components/overlay/ActionSheet';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
+import { usesLaps } from '../../../domain/event';
 import { reopenEvent } from '../../events/eventStatusThunks';
+import { exportLapTimesCsv, exportResultsCsv } from '../../export/csvThunks';
 
-export function ResultsMenu({ event }) {
+export function ResultsMenu({ event, hasLapTimes }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -31,6 +33,19 @@ export function ResultsMenu({ event }) {
   }
 
   const actions = [
+    {
+      label: 'Export results CSV',
+      description: 'The table, for a spreadsheet',
+      icon: 'table-arrow-right',
+      onPress: () => dispatch(exportResultsCsv(eventId)),
+    },
+    usesLaps(event) && {
+      label: 'Export lap times CSV',
+      description: hasLapTimes ? 'Every lap, one per row' : 'No lap times were recorded',
+      icon: 'timer-outline',
+      isDisabled: !hasLapTimes,
+      onPress: () => dispatch(exportLapTimesCsv(eventId)),
+    },
     event.status === 'finished' && {
       label: 'Reopen event',
       description: 'Correct a result. Clears the medals.',

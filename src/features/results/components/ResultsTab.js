@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Fill } from '../../../components/Fill';
-import { Row } from '../../../components/Row';
 import { RANKING_METHODS } from '../../../domain/standingLabels';
 import { hasManualOrder } from '../../../domain/standings';
 import { spacing } from '../../../theme/tokens';
 import { EventDataBoundary } from '../../events/components/EventDataBoundary';
 import { selectEvent } from '../../events/eventsSlice';
+import { TabSummary } from '../../roster/components/TabSummary';
 import { formatEntrantCount, getResultsTitle } from '../resultLabels';
 import { useResultRows } from '../useResultRows';
 import { NoResultsState } from './NoResultsState';
@@ -32,23 +31,20 @@ function ResultsTabContent({ eventId }) {
   }
 
   const header = (
-    <Row style={styles.header}>
-      <Fill>
-        <AppText role="heading" variant="subtitle">
-          {getResultsTitle(event)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatEntrantCount(event, rows.length)} · {RANKING_METHODS[event.rankingMethod].label}
-        </AppText>
-      </Fill>
-      <Button
-        label="Full results"
-        trailingIcon="chevron-right"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('Results', { eventId })}
-      />
-    </Row>
+    <View style={styles.header}>
+      <TabSummary
+        title={getResultsTitle(event)}
+        caption={`${formatEntrantCount(event, rows.length)} · ${RANKING_METHODS[event.rankingMethod].label}`}
+      >
+        <Button
+          label="Full results"
+          trailingIcon="chevron-right"
+          variant="secondary"
+          isCompact
+          onPress={() => navigation.navigate('Results', { eventId }, { pop: true })}
+        />
+      </TabSummary>
+    </View>
   );
   return <ResultsList event={event} rows={rows} header={header} />;
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { typography } from '../../../theme/tokens';
 import { ResultText } from '../components/ResultText';
 import { tableStyles } from './tableStyles';
 
@@ -16,7 +17,12 @@ export function ValueCell({ column, cell }) {
   }
   return (
     <View style={[tableStyles.valueColumn, { minWidth: column.width }]}>
-      <ResultText weight={weight} color={color} isTabular style={styles.value}>
+      <ResultText
+        weight={weight}
+        color={color}
+        isTabular
+        style={column.isLarge ? styles.largeValue : styles.value}
+      >
         {cell.text}
       </ResultText>
       {cell.detail ? (
@@ -30,4 +36,5 @@ export function ValueCell({ column, cell }) {
 
 const styles = StyleSheet.create({
   value: { fontSize: 13 },
+  largeValue: { fontSize: typography.subtitle.fontSize },
 });
