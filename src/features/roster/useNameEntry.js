@@ -6,18 +6,25 @@ export function useNameEntry() {
   // Key events can arrive faster than renders, so the handlers read these instead of `text`.
   const latestTextRef = useRef('');
   const takenTextRef = useRef('');
+  const pressedKeyRef = useRef('');
 
   function storeText(nextText) {
     latestTextRef.current = nextText;
     setText(nextText);
   }
 
+  function handleKeyPress({ nativeEvent }) {
+    pressedKeyRef.current = nativeEvent.key;
+  }
+
   // A native TextInput ignores a new `value` if a key was pressed meanwhile. It then reports the
   // text that was already taken, followed by the new characters.
   function handleTextChange(nativeText) {
-    if (nativeText.slice(0, -1) !== takenTextRef.current + latestTextRef.current) {
+    const unclearedText = takenTextRef.current + latestTextRef.current + pressedKeyRef.current;
+    if (pressedKeyRef.current === '' || nativeText !== unclearedText) {
       takenTextRef.current = '';
     }
+    pressedKeyRef.current = '';
     storeText(nativeText.slice(takenTextRef.current.length));
   }
 
@@ -29,5 +36,5 @@ export function useNameEntry() {
     return name;
   }
 
-  return { text, handleTextChange, takeName };
+  return { text, handleKeyPress, handleTextChange, takeName };
 }

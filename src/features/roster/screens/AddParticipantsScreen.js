@@ -34,7 +34,7 @@ function createInitialOptions(event, teamId) {
 function AddParticipantsContent({ event, initialTeamId, navigation }) {
   const eventId = event.id;
   const [options, setOptions] = useState(() => createInitialOptions(event, initialTeamId));
-  const { text, handleTextChange, takeName } = useNameEntry();
+  const { text, handleKeyPress, handleTextChange, takeName } = useNameEntry();
   const { addParticipant, failedNames, retryFailedAdditions } = useRosterAdditions(
     eventId,
     options,
@@ -67,6 +67,7 @@ function AddParticipantsContent({ event, initialTeamId, navigation }) {
           placeholder="Type a new name, or search"
           value={text}
           onChange={handleTextChange}
+          onKeyPress={handleKeyPress}
           onSubmitEditing={() => addTypedName({ isNew: false })}
           blurOnSubmit={false}
           maxLength={MAX_DISPLAY_NAME_LENGTH}
