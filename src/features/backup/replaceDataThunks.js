@@ -1,0 +1,69 @@
+import { unpackEvent } from '../../domain/backup/packedEvent';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { createWriteThunk } from '../../store/createWriteThunk';
+import { collectionsLoaded } from '../../store/dataActions';
+import { toastShown } from '../../store/toastSlice';
+import { selectCategories, selectModes, selectRoles } from '../catalog/catalogSlice';
+import { settingsReplaced } from '../settings/settingsSlice';
+
+function unloadLapTimes({ event, entrants }) {
+  return { event, entrants: entrants.map(entrant => ({ ...entrant, lapTimes: null })) };
+}
+
+async function replaceCollections(collections, { dispatch, repository }) {
+  await repository.replaceAllData(collections);
+  // Reading the database back could fail after the commit and leave the old data in the store.
+  dispatch(collectionsLoaded({ ...collections, events: collections.events.map(unloadLapTimes) }));
+}
+
+/** Settings are stored outside SQLite, so they cannot join its transaction. Resolves a boolean. */
+async function tryReplaceSettings(settings, { dispatch, services }) {
+  try {
+    await services.settingsStorage.writeSettings(settings);
+    dispatch(settingsReplaced(settings));
+    return true;
+  } catch (error) {
+    console.error(error);
+    return false;
+  }
+}
+
+async function replaceData({ collections, settings, message }, context) {
+  await replaceCollections(collections, context);
+  const hasReplacedSettings = await tryReplaceSettings(settings, context);
+  const settingsWarning = {
+    tone: 'warning',
+    detail: 'Your settings couldn’t be saved, so they are as they were.',
+  };
+  context.dispatch(toastShown({ message, ...(!hasReplacedSettings && settingsWarning) }));
+}
+
+function createEmptyCollections(state) {
+  const isBuiltIn = item => item.builtIn;
+  return {
+    categories: selectCategories(state).filter(isBuiltIn),
+    modes: selectModes(state).filter(isBuiltIn),
+    roles: selectRoles(state).filter(isBuiltIn),
+    customFields: [],
+    participants: [],
+    teams: [],
+    events: [],
+  };
+}
+
+/** Replaces all data and settings with a backup from pickBackup. */
+export const restoreBackup = createWriteThunk(({ collections, settings }, context) => {
+  const events = collections.events.map(unpackEvent);
+  return replaceData(
+    { collections: { ...collections, events }, settings, message: 'Backup restored' },
+    context,
+  );
+}, 'Couldn’t write the backup to this phone, so nothing was changed. Check that it has free space.');
+
+export const eraseAllData = createWriteThunk((payload, context) => {
+  const collections = createEmptyCollections(context.getState());
+  return replaceData(
+    { collections, settings: DEFAULT_SETTINGS, message: 'All data erased' },
+    context,
+  );
+}, 'Couldn’t erase. Nothing was changed, so try again.');
