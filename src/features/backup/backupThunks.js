@@ -35,7 +35,11 @@ export function createBackupFile() {
     try {
       const collections = await writeMutex.runExclusive(() => readPackedCollections(repository));
       const createdAt = new Date(services.clock.getNow()).toISOString();
-      const text = serializeBackup({ createdAt, settings: selectSettings(getState()), collections });
+      const text = serializeBackup({
+        createdAt,
+        settings: selectSettings(getState()),
+        collections,
+      });
       const fileName = `Lapcrown-backup-${moment(createdAt).format('YYYY-MM-DD-HHmm')}.json`;
       return { uri: await services.files.writeCacheFile(fileName, text), createdAt };
     } catch (error) {
