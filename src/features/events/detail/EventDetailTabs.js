@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { Fill } from '../../../components/Fill';
+import { ResultsTab } from '../../results/components/ResultsTab';
 import { EventTeamsTab } from '../../roster/components/EventTeamsTab';
 import { RosterTab } from '../../roster/components/RosterTab';
 import { UnderlineTabs } from './UnderlineTabs';
 
-const TAB_COMPONENTS = { Roster: RosterTab, Teams: EventTeamsTab };
+const TAB_COMPONENTS = { Roster: RosterTab, Teams: EventTeamsTab, Results: ResultsTab };
 
 export function EventDetailTabs({ event }) {
-  const [selectedLabel, setSelectedLabel] = useState('Roster');
+  const [selectedLabel, setSelectedLabel] = useState(
+    event.status === 'finished' ? 'Results' : 'Roster',
+  );
   const SelectedTab = TAB_COMPONENTS[selectedLabel];
   return (
     <>
