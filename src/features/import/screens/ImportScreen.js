@@ -1,10 +1,22 @@
+import { useSelector } from 'react-redux';
 import { Screen } from '../../../components/layout/Screen';
-import { TabHeader } from '../../../components/layout/TabHeader';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { selectEvent } from '../../events/eventsSlice';
+import { ImportSteps } from '../components/ImportSteps';
+import { IMPORT_KINDS } from '../importKinds';
 
-export function ImportScreen() {
+export function ImportScreen({ navigation, route }) {
+  const { eventId, kind } = route.params;
+  const event = useSelector(state => selectEvent(state, eventId));
   return (
     <Screen>
-      <TabHeader title="Import" />
+      <ScreenHeader
+        isModal
+        title={IMPORT_KINDS[kind].title}
+        subtitle={event?.name}
+        onBack={navigation.goBack}
+      />
+      {event && <ImportSteps event={event} kind={kind} onImported={navigation.goBack} />}
     </Screen>
   );
 }
