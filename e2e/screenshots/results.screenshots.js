@@ -1,16 +1,9 @@
-import { buildEventCollections, buildScores, SCORE_EVENT_DETAILS } from '../../test/builders';
-import { dismissToast, getButton, openApp, openTab, tapButton } from '../support/app';
-import { openEvent } from '../support/events';
+import { buildScores, SCORE_EVENT_DETAILS } from '../../test/builders';
+import { dismissToast, getButton, tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { buildLargeRace, buildTiming, KART_CUP } from '../support/resultEvents';
-import { openFinishedResults } from '../support/results';
+import { openFinishedResults, openResultsTab } from '../support/results';
 import { captureScreen } from './captureScreen';
-
-async function openResultsTab(page, options) {
-  await openApp(page, { collections: buildEventCollections(options) });
-  await openEvent(page, 'Friday Kart Cup');
-  await openTab(page, 'Results');
-}
 
 test('finished race', async ({ page }) => {
   await openResultsTab(page, { ...KART_CUP, status: 'finished' });

@@ -1,13 +1,22 @@
 import { expect } from '@playwright/test';
+import sortBy from 'lodash/sortBy';
 import { buildEventCollections } from '../../test/builders';
-import { expectToast, openApp, tapButton, tapDialogButton } from './app';
-import { openResults } from './events';
+import { expectToast, getText, openApp, openTab, tapButton, tapDialogButton } from './app';
+import { openEvent, openResults } from './events';
 
 /** Starts the app with one finished event, built from `options`, and opens its Results. */
 export async function openFinishedResults(page, options) {
   const collections = buildEventCollections({ ...options, status: 'finished' });
   await openApp(page, { collections });
   await openResults(page, collections.events[0].event.name);
+}
+
+/** Starts the app with one event, built from `options`, and opens Event Detail's Results tab. */
+export async function openResultsTab(page, options) {
+  const collections = buildEventCollections(options);
+  await openApp(page, { collections });
+  await openEvent(page, collections.events[0].event.name);
+  await openTab(page, 'Results');
 }
 
 // Runs in the page. Scrolls through the virtualized table and collects each row that it mounts.
@@ -61,6 +70,21 @@ export async function expectResultOrder(page, expectedNames) {
     page,
     expectedNames.map(name => ({ name })),
   );
+}
+
+/** Expects the rows of any view to be drawn in the order of `expectedNames`, top to bottom. */
+export async function expectVerticalOrder(page, expectedNames) {
+  async function readOrder() {
+    // A name's last match is its row: the podium precedes the table.
+    const boxes = await Promise.all(
+      expectedNames.map(async name => ({
+        name,
+        ...(await getText(page, name).last().boundingBox()),
+      })),
+    );
+    return sortBy(boxes, 'y').map(box => box.name);
+  }
+  await expect.poll(readOrder).toEqual(expectedNames);
 }
 
 export async function chooseResultsAction(page, label) {

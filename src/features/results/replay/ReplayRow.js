@@ -80,7 +80,7 @@ export const ReplayRow = memo(function ReplayRow({
         <PositionLabel standing={row} rankingMethod={rankingMethod} style={styles.position} />
         <ColorBar color={row.color} />
         <Fill>
-          <AppText testID="replay-name" weight="semiBold" numberOfLines={1}>
+          <AppText weight="semiBold" numberOfLines={1}>
             {row.name}
           </AppText>
           <EntrantDetails standing={row} rankingMethod={rankingMethod} isSingleLine />
