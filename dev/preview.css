@@ -52,7 +52,60 @@ body {
   touch-action: none;
 }
 
+#preview-panel {
+  display: none;
+  width: 240px;
+  flex-direction: column;
+  gap: 12px;
+  color: #b8c0c9;
+  font: 14px/1.4 Outfit-Regular;
+}
+
+#preview-panel h2 {
+  margin: 0 0 -8px;
+  color: #ffffff;
+  font: 20px Outfit-Bold;
+}
+
+#preview-panel p {
+  margin: 0;
+}
+
+#sample-button {
+  min-height: 52px;
+  margin-top: 8px;
+  border: 0;
+  border-radius: 14px;
+  background: #ffcc00;
+  color: #000000;
+  font: 16px Outfit-SemiBold;
+  cursor: pointer;
+}
+
+#sample-button:hover {
+  background: #ffd940;
+}
+
+#sample-button:focus-visible {
+  outline: 2px solid #ffffff;
+  outline-offset: 2px;
+}
+
+#sample-button:disabled {
+  opacity: 0.4;
+  cursor: progress;
+}
+
+#sample-message {
+  min-height: 3lh;
+  font-size: 12px;
+}
+
 @media (min-width: 720px) {
+  #preview-panel {
+    display: flex;
+  }
+
   #phone {
     width: 390px;
     height: min(844px, 100% - 32px);

@@ -20,7 +20,7 @@ import { selectCatalog } from '../catalogSelectors';
 import { CATALOG_VIEWS } from '../catalogViews';
 import { CatalogItemSheet } from './CatalogItemSheet';
 
-function CatalogList({ collection, onItemPress }) {
+function CatalogList({ collection, onItemPress, onAddPress }) {
   const items = useSelector(state => selectCatalog(state)[collection]);
   const [builtInItems, customItems] = partition(items, 'builtIn');
   const { title, ItemRow, emptyState } = CATALOG_VIEWS[collection];
@@ -37,7 +37,7 @@ function CatalogList({ collection, onItemPress }) {
           ))}
         </ListGroup>
       ) : (
-        <Card isHighlighted contentStyle={styles.prompt}>
+        <Card isHighlighted onPress={onAddPress} contentStyle={styles.prompt}>
           <ListRow icon={emptyState.icon} title={emptyState.title} subtitle={emptyState.message} />
         </Card>
       )}
@@ -66,6 +66,7 @@ export function CatalogManager({ title, collections, onBack }) {
   const [collection, setCollection] = useState(collections[0]);
   // `{ item }` while the sheet is open, with a null item for a new one.
   const [editor, setEditor] = useState(null);
+  const handleAddPress = () => setEditor({ item: null });
   const segments = collections.map(value => ({ value, label: CATALOG_VIEWS[value].title }));
 
   return (
@@ -81,13 +82,14 @@ export function CatalogManager({ title, collections, onBack }) {
         key={collection}
         collection={collection}
         onItemPress={item => setEditor({ item })}
+        onAddPress={handleAddPress}
       />
       <ActionBar>
         <Button
           label={`New ${CATALOG_NOUNS[collection]}`}
           icon="plus"
           flex={1}
-          onPress={() => setEditor({ item: null })}
+          onPress={handleAddPress}
         />
       </ActionBar>
       {editor && (

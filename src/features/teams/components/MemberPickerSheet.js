@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { CardSegment } from '../../../components/CardSegment';
+import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { SearchField } from '../../../components/form/SearchField';
 import { Icon } from '../../../components/Icon';
@@ -13,37 +11,29 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { Row } from '../../../components/Row';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../domain/limits';
-import { getStableColor } from '../../../domain/palette';
 import { findNamesakes } from '../../../domain/participant';
 import { formatCount, toSearchKey } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
+import { ParticipantAvatar } from '../../participants/components/ParticipantAvatar';
 import { useParticipantSearch } from '../../participants/useParticipantSearch';
 
-const CandidateRow = memo(function CandidateRow({
-  participant,
-  isMember,
-  onPress,
-  ...segmentProps
-}) {
-  const { id, displayName, gamerTag } = participant;
+const MemberCheckboxRow = memo(function MemberCheckboxRow({ participant, isMember, onPress }) {
   return (
-    <CardSegment {...segmentProps}>
-      <ListRow
-        role="checkbox"
-        aria-checked={isMember}
-        leading={<Avatar name={displayName} color={getStableColor(id)} />}
-        title={displayName}
-        subtitle={gamerTag}
-        trailing={
-          <Icon
-            name={isMember ? 'check-circle' : 'circle-outline'}
-            size={24}
-            color={isMember ? 'accentText' : 'textFaint'}
-          />
-        }
-        onPress={() => onPress(id)}
-      />
-    </CardSegment>
+    <ListRow
+      role="checkbox"
+      aria-checked={isMember}
+      leading={<ParticipantAvatar participant={participant} />}
+      title={participant.displayName}
+      subtitle={participant.gamerTag}
+      trailing={
+        <Icon
+          name={isMember ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={24}
+          color={isMember ? 'accentText' : 'textMuted'}
+        />
+      }
+      onPress={() => onPress(participant.id)}
+    />
   );
 });
 
@@ -81,6 +71,17 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
     setQuery('');
   }
 
+  const newNameRow = typedName ? (
+    <ListGroup isInset>
+      <ListRow
+        icon="account-plus-outline"
+        title={namesake ? `Add another “${typedName}”` : `Add “${typedName}”`}
+        subtitle={namesake ? 'Someone with this name is listed below' : 'New participant'}
+        onPress={addTypedName}
+      />
+    </ListGroup>
+  ) : null;
+
   return (
     <View style={[styles.picker, { height: windowHeight }]}>
       <SearchField
@@ -93,16 +94,6 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
         blurOnSubmit={false}
         onSubmitEditing={handleSubmit}
       />
-      {typedName ? (
-        <ListGroup isInset>
-          <ListRow
-            icon="account-plus-outline"
-            title={`Add “${typedName}”`}
-            subtitle={namesake ? 'As another participant with this name' : 'As a new participant'}
-            onPress={addTypedName}
-          />
-        </ListGroup>
-      ) : null}
       {candidates.length === 0 && !typedName ? (
         <EmptyState
           icon="account-plus-outline"
@@ -110,20 +101,18 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
           message="Type a name above to add your first member."
         />
       ) : (
-        <FlashList
-          data={candidates}
-          keyExtractor={participant => participant.id}
-          renderItem={({ item, index }) => (
-            <CandidateRow
-              participant={item}
-              isMember={memberIds.has(item.id)}
-              isFirst={index === 0}
-              isLast={index === candidates.length - 1}
+        <CardList
+          items={candidates}
+          getKey={participant => participant.id}
+          header={newNameRow}
+          renderRow={participant => (
+            <MemberCheckboxRow
+              participant={participant}
+              isMember={memberIds.has(participant.id)}
               onPress={onToggleMember}
             />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
+          contentStyle={styles.listContent}
         />
       )}
       <Row gap={spacing.xl}>
@@ -147,4 +136,5 @@ export function MemberPickerSheet(pickerProps) {
 const styles = StyleSheet.create({
   // The picker asks for the window's height and shrinks to the sheet's maximum.
   picker: { flexShrink: 1, gap: spacing.md },
+  listContent: { paddingHorizontal: 0, paddingBottom: 0 },
 });

@@ -8,17 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { formatCount } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
-
-function TeamDetail({ icon, text, style }) {
-  return (
-    <Row gap={spacing.xs} style={style}>
-      <Icon name={icon} size={16} color="textMuted" />
-      <AppText color="textMuted" numberOfLines={1} style={styles.shrinking}>
-        {text}
-      </AppText>
-    </Row>
-  );
-}
+import { IconText } from '../../events/components/IconText';
 
 /** A team in the list or, without `onPress`, in the editor's preview. */
 export function TeamCard({ team, captainName, onPress }) {
@@ -40,9 +30,11 @@ export function TeamCard({ team, captainName, onPress }) {
           {team.name}
         </AppText>
         <Row gap={spacing.md}>
-          <TeamDetail icon="account-multiple" text={sizeText} />
+          <View>
+            <IconText icon="account-multiple" text={sizeText} color="textMuted" />
+          </View>
           {captainName ? (
-            <TeamDetail icon="star-circle-outline" text={captainName} style={styles.shrinking} />
+            <IconText icon="star-circle-outline" text={captainName} color="textMuted" />
           ) : null}
         </Row>
       </Fill>
@@ -56,6 +48,5 @@ const styles = StyleSheet.create({
   tint: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '60%' },
   texts: { gap: 2 },
   name: { fontSize: 18 },
-  shrinking: { flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm },
 });

@@ -11,7 +11,7 @@ import { MembersHeader } from './MembersHeader';
 import { TeamFields } from './TeamFields';
 
 /** The scrolling part of Team Editor. `teamMembers` is the result of useTeamMembers. */
-export function TeamEditorBody({ form, teamMembers }) {
+export function TeamEditorBody({ form, teamMembers, footer }) {
   const { memberRows, newParticipants, toggleMember, addNewMember, setMemberRole } = teamMembers;
   const color = useWatch({ control: form.control, name: 'color' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -46,6 +46,7 @@ export function TeamEditorBody({ form, teamMembers }) {
             onRemovePress={toggleMember}
           />
         )}
+        ListFooterComponent={footer}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
