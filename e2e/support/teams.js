@@ -1,4 +1,4 @@
-import { expectToast, getField, tapButton } from './app';
+import { dismissToast, expectToast, getField, tapButton } from './app';
 
 /** Picks or creates each name in the open Team Editor. */
 export async function addTeamMembers(page, names) {
@@ -13,6 +13,7 @@ export async function addTeamMembers(page, names) {
 
 /** Creates a team from the Teams tab, and returns to that tab. */
 export async function createTeam(page, name, memberNames) {
+  await dismissToast(page);
   await tapButton(page, 'New team');
   await getField(page, 'Name').fill(name);
   await addTeamMembers(page, memberNames);

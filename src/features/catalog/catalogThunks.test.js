@@ -74,7 +74,7 @@ describe.each(COLLECTIONS)('%s', collection => {
   test('saveCatalogItem refuses a duplicate name, ignoring case and outer spaces', async () => {
     const { saveItem, getToast } = await createCatalogStore(collection);
 
-    await saveItem('other', { [nameProperty]: ` ${name.toUpperCase()} ` });
+    await saveItem('second-item', { [nameProperty]: ` ${name.toUpperCase()} ` });
 
     expect(getToast().message).toMatch(/^There is already a \w+ with this name$/);
   });
@@ -191,5 +191,5 @@ test.each([
 ])('reusing a name in %s with %j has isSuccess %s', async (collection, fields, isSuccess) => {
   const { saveItem } = await createCatalogStore(collection);
 
-  expect(await saveItem('other', fields)).toMatchObject({ isSuccess });
+  expect(await saveItem('second-item', fields)).toMatchObject({ isSuccess });
 });

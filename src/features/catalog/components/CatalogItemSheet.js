@@ -63,7 +63,7 @@ function CatalogItemForm({ collection, item, onClose }) {
       icon: 'trash-can-outline',
       title: `Delete ${getCatalogItemName(item)}?`,
       message: `Nothing uses this ${noun}, so your events and teams stay as they are.`,
-      confirmLabel: `Delete ${noun}`,
+      confirmLabel: 'Delete',
       isDestructive: true,
     });
   }

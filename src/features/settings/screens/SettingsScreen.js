@@ -4,6 +4,7 @@ import { TabHeader } from '../../../components/layout/TabHeader';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Logo } from '../../../components/Logo';
+import { DataSection } from '../../backup/components/DataSection';
 import { APP_VERSION } from '../appVersion';
 import { DisplaySection } from '../components/DisplaySection';
 import { EventSettingsSection } from '../components/EventSettingsSection';
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }) {
       <ScreenScrollView>
         <EventSettingsSection />
         <DisplaySection />
+        <DataSection />
         <ListGroup label="App">
           <ListRow
             leading={<Logo size={40} />}
