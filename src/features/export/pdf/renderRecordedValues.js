@@ -55,10 +55,16 @@ function renderBlock(grid, { columns, entries, hasTotal }) {
   </div>`;
 }
 
+/** Splits columns 1 to `lastColumn` into groups of similar size: 10 into 5 and 5, not 8 and 2. */
+function groupColumns(lastColumn) {
+  const groupCount = Math.ceil(lastColumn / COLUMNS_PER_BLOCK);
+  return chunk(range(1, lastColumn + 1), Math.ceil(lastColumn / groupCount));
+}
+
 /** Splits `grid` into blocks. A block omits the entrants who have no value in its columns. */
 function renderGrid(grid) {
   const lastColumn = Math.max(0, ...grid.entries.map(entry => entry.lastColumn));
-  return chunk(range(1, lastColumn + 1), COLUMNS_PER_BLOCK).flatMap(columns => {
+  return groupColumns(lastColumn).flatMap(columns => {
     const filledEntries = grid.entries.filter(entry =>
       columns.some(column => entry.valuesByColumn[column]),
     );
@@ -85,7 +91,7 @@ function createLapGrid({ event, rows, fastestLapMs }, round) {
     };
   });
   const title = event.rounds > 1 ? `Round ${round}` : 'Entrant';
-  return { title, columnNoun: 'Lap', totalTitle: 'Lap total', entries, renderCell };
+  return { title, columnNoun: 'Lap', totalTitle: 'Sum of laps', entries, renderCell };
 }
 
 function createScoreGrid({ rows }) {

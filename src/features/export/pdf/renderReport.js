@@ -13,6 +13,7 @@ import { TABLE_STYLES } from './styles/tableStyles';
 /** Returns the self-contained HTML document of `report`, the result of getReportData. */
 export function renderReport(report) {
   const resultsTitle = getResultsTitle(report.event);
+  const title = `${report.event.name} · ${resultsTitle}`;
   const sections = [
     renderCover(report),
     renderSummary(report),
@@ -26,8 +27,8 @@ export function renderReport(report) {
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <title>${report.event.name} · ${resultsTitle}</title>
-        ${[renderPageStyles(resultsTitle), SUMMARY_STYLES, TABLE_STYLES]}
+        <title>${title}</title>
+        ${[renderPageStyles(title), SUMMARY_STYLES, TABLE_STYLES]}
       </head>
       <body>
         ${sections}

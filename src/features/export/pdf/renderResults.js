@@ -83,14 +83,12 @@ export function renderResults(report) {
     ...(hasRecordedValues ? listValueColumns(report) : []),
     { title: 'Pts', className: 'number points', renderCell: row => row.points },
   ];
+  const footnotes = listFootnotes(report).map(text => html`<span>${text}</span>`);
   return renderSection({
     title: 'Results',
     note: hasManualOrder(rows)
       ? 'Order set by the organizer.'
       : RANKING_METHODS[event.rankingMethod].description,
-    content: [
-      renderTable(columns, rows),
-      html`<p class="footnotes muted">${listFootnotes(report).join(' ')}</p>`,
-    ],
+    content: [renderTable(columns, rows), html`<p class="footnotes muted">${footnotes}</p>`],
   });
 }

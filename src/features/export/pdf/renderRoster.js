@@ -3,7 +3,11 @@ import { formatCount } from '../../../domain/text';
 import { html } from './html';
 import { renderColorBar, renderSection, renderTable } from './reportParts';
 
-const NAME_COLUMN = { title: 'Name', renderCell: member => html`<b>${member.displayName}</b>` };
+const NAME_COLUMN = {
+  title: 'Name',
+  className: 'name',
+  renderCell: member => html`<b>${member.displayName}</b>`,
+};
 const GAMER_TAG_COLUMN = { title: 'Gamer tag', renderCell: member => member.gamerTag };
 const ROLES_COLUMN = { title: 'Roles', renderCell: member => member.roleNames.join(', ') };
 const TEAM_COLUMN = {

@@ -40,8 +40,9 @@ export function renderSummary({ event, categoryName, modeName, customValues, row
     { label: 'Format', text: formatEventFormat(event) },
     { label: 'Ranked by', text: RANKING_METHODS[event.rankingMethod].label },
     { label: 'Competing', text: formatEntrantCount(event, rows.length) },
+    event.maxParticipants !== null && { label: 'Player limit', text: event.maxParticipants },
     ...customValues,
-  ];
+  ].filter(Boolean);
   return [
     html`<dl>${facts.map(renderFact)}</dl>`,
     event.notes !== '' && html`<p class="notes">${event.notes}</p>`,

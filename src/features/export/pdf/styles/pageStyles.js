@@ -37,6 +37,11 @@ const TONE_STYLES = ['warning', 'error', 'info'].map(
     </style>`,
 );
 
+/** A style element does not decode HTML entities, so each character becomes a CSS escape. */
+function escapeCssString(text) {
+  return [...text].map(character => `\\${character.codePointAt(0).toString(16)} `).join('');
+}
+
 /** `footerText` prints beside the page number where the web view supports page margin boxes. */
 export function renderPageStyles(footerText) {
   const pageStyles = html`<style>
@@ -48,7 +53,7 @@ export function renderPageStyles(footerText) {
         sans-serif;
       color: ${lightColors.textMuted};
       @bottom-left {
-        content: '${footerText}';
+        content: '${escapeCssString(footerText)}';
       }
       @bottom-right {
         content: counter(page) ' / ' counter(pages);
@@ -67,6 +72,7 @@ export function renderPageStyles(footerText) {
       color: ${lightColors.text};
       background: ${lightColors.surface};
       word-break: break-word;
+      word-spacing: 0.06em;
       -webkit-text-size-adjust: none;
       -webkit-print-color-adjust: exact;
       print-color-adjust: exact;

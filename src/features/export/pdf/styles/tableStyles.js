@@ -38,6 +38,9 @@ export const TABLE_STYLES = html`<style>
     width: 42px;
     text-align: center;
   }
+  .list .name {
+    width: 36%;
+  }
   .list .number {
     width: 1%;
     padding-left: 16px;
@@ -70,12 +73,11 @@ export const TABLE_STYLES = html`<style>
     background: linear-gradient(135deg, var(--medal-light), var(--medal-dark));
   }
   .bar {
-    display: inline-block;
+    float: left;
     width: 3px;
-    height: 12px;
-    margin-right: 7px;
+    height: 13px;
+    margin: 1px 7px 0 0;
     border-radius: 2px;
-    vertical-align: -2px;
   }
   .reason {
     display: block;
@@ -91,6 +93,10 @@ export const TABLE_STYLES = html`<style>
     padding: 6px 9px 0;
     font-size: 9.5px;
     break-before: avoid;
+  }
+  .footnotes span {
+    display: inline-block;
+    margin-right: 8px;
   }
   .block {
     margin-bottom: 14px;
