@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme/ThemeContext';
 import { TOUCH_TARGET } from '../../../theme/tokens';
 
@@ -17,6 +17,17 @@ function createCurvePath(points) {
       const middleX = (previousPoint.x + x) / 2;
       return `C${middleX} ${previousPoint.y} ${middleX} ${y} ${x} ${y}`;
     })
+    .join('');
+}
+
+// One path of arcs replaces a Circle element per point, which each step would re-render.
+function createDotsPath(points, radius) {
+  const halfCircle = `a${radius} ${radius} 0 1 0`;
+  return points
+    .map(
+      ({ x, y }) =>
+        `M${x - radius} ${y}${halfCircle} ${2 * radius} 0${halfCircle} ${-2 * radius} 0`,
+    )
     .join('');
 }
 
@@ -51,9 +62,7 @@ export function ChartLines({ chart, width, highlightedId }) {
               stroke={entrant.color}
               strokeWidth={isHighlighted ? 4 : 2}
             />
-            {points.map(({ x, y }, index) => (
-              <Circle key={index} cx={x} cy={y} r={isHighlighted ? 5 : 3.5} fill={entrant.color} />
-            ))}
+            <Path d={createDotsPath(points, isHighlighted ? 5 : 3.5)} fill={entrant.color} />
           </G>
         );
       })}

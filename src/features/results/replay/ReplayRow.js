@@ -1,7 +1,5 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { memo, useEffect } from 'react';
-import { Animated, Easing } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { memo } from 'react';
+import { Animated } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { ColorBar } from '../../../components/ColorBar';
@@ -14,33 +12,9 @@ import { spacing } from '../../../theme/tokens';
 import { PositionLabel } from '../../timing/components/PositionLabel';
 import { EntrantDetails } from '../components/EntrantDetails';
 import { listMarks } from '../resultLabels';
+import { usePositionOffset } from './usePositionOffset';
 
 export const REPLAY_ROW_HEIGHT = 50;
-const MOVE_DURATION_MS = 400;
-
-/** Returns the offset that draws a row at its previous position and eases it to `position`. */
-function usePositionOffset({ id, position }) {
-  const isMotionReduced = useReducedMotion();
-  const [animatedPosition] = useRecyclingState(() => new Animated.Value(position), [id]);
-
-  useEffect(() => {
-    if (!isMotionReduced) {
-      Animated.timing(animatedPosition, {
-        toValue: position,
-        duration: MOVE_DURATION_MS,
-        easing: Easing.inOut(Easing.cubic),
-        useNativeDriver: true,
-      }).start();
-    }
-  }, [animatedPosition, isMotionReduced, position]);
-
-  return isMotionReduced
-    ? 0
-    : animatedPosition.interpolate({
-        inputRange: [position, position + 1],
-        outputRange: [0, REPLAY_ROW_HEIGHT],
-      });
-}
 
 function formatRowLabel(row, gap, rankingMethod) {
   const direction = row.positionsGained > 0 ? 'up' : 'down';
@@ -64,7 +38,7 @@ export const ReplayRow = memo(function ReplayRow({
   onPress,
 }) {
   const styles = useStyles();
-  const translateY = usePositionOffset(row);
+  const translateY = usePositionOffset(row, REPLAY_ROW_HEIGHT);
   const gap = formatGap(row, leader, rankingMethod);
   const hasGained = row.positionsGained > 0;
   return (

@@ -25,6 +25,7 @@ export function ReplayStandings({ rows, rankingMethod, highlightedId, onEntrantP
             onPress={onEntrantPress}
           />
         )}
+        drawDistance={2 * REPLAY_ROW_HEIGHT}
         maintainVisibleContentPosition={{ disabled: true }}
         style={styles.list}
       />
