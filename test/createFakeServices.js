@@ -35,6 +35,7 @@ export async function createFakeServices({ collections, settings = null } = {}) 
       openSettings: jest.fn(async () => {}),
     },
     dateTimePicker: { isInline: false, Picker: FakeDateTimePicker },
+    appearance: { setColorScheme: jest.fn() },
     haptics: { triggerHaptic: jest.fn() },
     keepAwake: { activateKeepAwake: jest.fn(), deactivateKeepAwake: jest.fn() },
     splashScreen: { hideSplashScreen: jest.fn() },

@@ -19,6 +19,7 @@ export function createBrowserServices() {
     viewCapture,
     photoLibrary,
     dateTimePicker: { isInline: true, Picker: BrowserDateTimePicker },
+    appearance: { setColorScheme: noop },
     haptics: { triggerHaptic: noop },
     keepAwake: { activateKeepAwake: noop, deactivateKeepAwake: noop },
     splashScreen: { hideSplashScreen: noop },

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { useServices } from '../../../services/ServicesContext';
 import { createPaperTheme } from '../../../theme/libraryThemes';
 import { darkTheme, lightTheme, ThemeContext } from '../../../theme/ThemeContext';
 import { selectSettings } from '../../settings/settingsSlice';
@@ -12,6 +13,12 @@ export function AppThemeProvider({ children }) {
   const systemScheme = useColorScheme();
   const themeSetting = useSelector(state => selectSettings(state).theme);
   const isMotionReduced = useReducedMotion();
+
+  // Native dialogs, pickers and system bars follow the setting too.
+  const { appearance } = useServices();
+  useEffect(() => {
+    appearance.setColorScheme(themeSetting);
+  }, [appearance, themeSetting]);
 
   const scheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const theme = scheme === 'light' ? lightTheme : darkTheme;

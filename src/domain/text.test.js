@@ -1,0 +1,30 @@
+import { compareNames, formatCount, formatNameList, toNameKey, toSearchKey } from './text';
+
+test('compareNames sorts numbers by value', () => {
+  expect(['Team 10', 'team 2'].sort(compareNames)).toEqual(['team 2', 'Team 10']);
+});
+
+test('toNameKey ignores case and surplus spaces', () => {
+  expect(toNameKey('  Nova   RACING ')).toBe('nova racing');
+});
+
+test('toSearchKey removes accents and strokes', () => {
+  expect(toSearchKey('Łukasz Wójcik')).toBe('lukasz wojcik');
+});
+
+test.each([
+  [0, '0 laps'],
+  [1, '1 lap'],
+  [102_400, '102,400 laps'],
+])('formatCount formats %d as %s', (count, expectedText) => {
+  expect(formatCount(count, 'lap')).toBe(expectedText);
+});
+
+test.each([
+  ['A', 'A'],
+  ['AB', 'A and B'],
+  ['ABC', 'A, B and C'],
+  ['ABCD', 'A, B and 2 others'],
+])('formatNameList formats the names %s as %s', (names, expectedText) => {
+  expect(formatNameList([...names])).toBe(expectedText);
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { undoLastChange } from '../createTimingThunk';
+import { selectCanUndo } from '../undoSlice';
+
+export function LiveHeader({ event }) {
+  const eventId = event.id;
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const canUndo = useSelector(state => selectCanUndo(state, eventId));
+  const subtitle = (
+    <>
+      <AppText variant="caption" weight="bold" color="error">
+        {'• LIVE  '}
+      </AppText>
+      <AppText variant="caption" color="textMuted">
+        Round {event.currentRound} of {event.rounds}
+      </AppText>
+    </>
+  );
+  return (
+    <ScreenHeader title={event.name} subtitle={subtitle} onBack={navigation.goBack}>
+      <IconButton
+        icon="undo"
+        label="Undo last change"
+        isDisabled={!canUndo}
+        onPress={() => dispatch(undoLastChange({ eventId }))}
+      />
+      <IconButton
+        icon="camera-outline"
+        label="Screenshot"
+        onPress={() => navigation.navigate('Screenshot', { eventId })}
+      />
+    </ScreenHeader>
+  );
+}
