@@ -1,4 +1,4 @@
-import { expectToast, getField, tapButton } from './app';
+import { dismissToast, expectToast, getField, openTab, tapButton } from './app';
 
 /** Types each name into the open "Add people" screen, and waits until the last one is saved. */
 export async function enterNames(page, names) {
@@ -15,4 +15,15 @@ export async function addPlayers(page, names) {
   await tapButton(page, 'Add people');
   await enterNames(page, names);
   await tapButton(page, 'Done');
+}
+
+export async function openMemberSheet(page, name) {
+  await dismissToast(page);
+  await tapButton(page, `Options for ${name}`);
+}
+
+/** Opens the Participants screen from any tab. */
+export async function openParticipants(page) {
+  await openTab(page, 'Teams');
+  await tapButton(page, 'Participants');
 }
