@@ -56,7 +56,10 @@ test('roster import', async ({ page }) => {
 
   await page.mouse.wheel(0, -600);
   await tapButton(page, 'Edit');
-  await previewPastedLines(page, range(1, 11).map(number => `Guest ${number}`));
+  await previewPastedLines(
+    page,
+    range(1, 11).map(number => `Guest ${number}`),
+  );
   await capturePreview(page, 'import-roster-over-cap');
 });
 

@@ -1,9 +1,4 @@
-import path from 'node:path';
 import { getField, tapButton } from './app';
-
-export function getSheetPath(fileName) {
-  return path.join(__dirname, '../../test/fixtures/sheets', fileName);
-}
 
 /** Returns a file for chooseSheetFile. `content` is text or a Buffer. */
 export function createSheetFile(name, content) {

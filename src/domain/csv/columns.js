@@ -41,17 +41,7 @@ export const NAME_HEADERS = {
 
 export const IDENTITY_HEADERS = {
   ...NAME_HEADERS,
-  gamerTag: [
-    'gamertag',
-    'nickname',
-    'ingamename',
-    'ign',
-    'handle',
-    'username',
-    'alias',
-    'nick',
-    'tag',
-  ],
+  gamerTag: ['gamertag', 'nickname', 'ingamename', 'ign', 'handle', 'username', 'alias', 'tag'],
   teamName: ['teamname', 'team', 'clan', 'squad', 'club'],
 };
 

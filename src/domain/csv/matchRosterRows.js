@@ -74,7 +74,7 @@ export function createRoleMatcher(roles) {
     const unknownName = names.find(name => !findRole(name));
     if (unknownName) {
       return {
-        message: `${quoteValue(unknownName)} isn’t one of your roles. Check the spelling, or add the role in Settings.`,
+        message: `${quoteValue(names.length === 1 ? roleText : unknownName)} isn’t one of your roles. Check the spelling, or add the role in Settings.`,
       };
     }
     const matches = names.map(findRole);

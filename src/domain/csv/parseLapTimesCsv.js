@@ -26,6 +26,11 @@ import {
 
 const NO_TIMES_MESSAGE = 'There are no lap times in this sheet.';
 
+/** Returns an error that skips one time of a line with a column per lap, or else the whole line. */
+export function createLapError({ lineNumber, lap }, message, hasNumberedLaps) {
+  return hasNumberedLaps ? { lineNumber, lap, message } : { lineNumber, message };
+}
+
 export function describeRepeatedLap({ entrantName, lap, ms }, firstLineNumber) {
   return `${formatDuration(ms)} is a second time for lap ${lap} of ${quoteValue(entrantName)}, after line ${firstLineNumber}. Remove one of the two.`;
 }
@@ -85,21 +90,17 @@ function readLapRows(sheet) {
       : [readSingleLap(row, columns)];
     for (const { lap, ms, isInvalid, message } of lapCells) {
       const lapRow = { lineNumber, entrantName, gamerTag, teamName, round, lap, ms, isInvalid };
-      if (message) {
-        errors.push({ lineNumber, lap, message });
-      } else if (lineNumbersByLap.has(lap)) {
-        errors.push({
-          lineNumber,
-          lap,
-          message: describeRepeatedLap(lapRow, lineNumbersByLap.get(lap)),
-        });
+      const firstLineNumber = lineNumbersByLap.get(lap);
+      if (message || firstLineNumber) {
+        const cause = message ?? describeRepeatedLap(lapRow, firstLineNumber);
+        errors.push(createLapError(lapRow, cause, hasNumberedLaps));
       } else {
         lineNumbersByLap.set(lap, lineNumber);
         rows.push(lapRow);
       }
     }
   }
-  return { rows, errors };
+  return { rows, errors, hasNumberedLaps };
 }
 
 /**
@@ -115,10 +116,10 @@ export function parseLapTimesCsv(text) {
   if (sheetError) {
     return rejectSheet(sheet, sheetError);
   }
-  const { rows, errors } = readLapRows(sheet);
+  const { rows, errors, hasNumberedLaps } = readLapRows(sheet);
   if (rows.length === 0 && errors.length === 0) {
     return rejectSheet(sheet, NO_TIMES_MESSAGE);
   }
   const hasRoundColumn = 'round' in sheet.header.columns;
-  return { rows, errors, hasRoundColumn, ...describeLayout(sheet.header) };
+  return { rows, errors, hasNumberedLaps, hasRoundColumn, ...describeLayout(sheet.header) };
 }

@@ -15,6 +15,7 @@ import {
 } from './readSheet';
 
 const DEFAULT_ROLE_NAME = 'player';
+const BUILT_IN_ROLE_PATTERN = /^(player|host|caster|organizer)$/i;
 const ROLE_SEPARATOR_PATTERN = /[,;|/+&]| and /i;
 // The numbering or bullet of a list that was copied from a chat or a note.
 const LIST_MARKER_PATTERN = /^(\d+[.)]|[-*•]) /;
@@ -30,9 +31,16 @@ const findColumns = createColumnFinder({
   roles: ['eventrole', 'eventroles', 'role', 'roles'],
 });
 
+// Without a header row, the role in the first row's "Zoë,Player" looks like a name column's header.
+function hasNameColumn(header, rows) {
+  const isRoleCell = row => BUILT_IN_ROLE_PATTERN.test(readText(row, header.columns.name));
+  const isRoleColumn = isRoleCell(header) && rows.some(isRoleCell);
+  return hasAnyColumn(header.columns, Object.keys(NAME_HEADERS)) && !isRoleColumn;
+}
+
 function findSheetError({ header, rows }) {
   const hasNames = header
-    ? hasAnyColumn(header.columns, Object.keys(NAME_HEADERS))
+    ? hasNameColumn(header, rows)
     : rows.filter(row => countValues(row) === 1).length >= rows.length / 2;
   if (!hasNames) {
     return 'Couldn’t find a Name column. Add a header row, like Name, Gamer tag, Team, Role, or list one name a line.';

@@ -29,7 +29,7 @@ function findAmbiguity(hours, minutes, seconds, fraction) {
   // 0:01:07 is accepted, because its other reading is an implausible lap of under ten seconds.
   const isWholeSecondTime = Number(hours) === 0 && Number(minutes) < 10 && seconds.length === 2;
   if (hours && !fraction && !isWholeSecondTime) {
-    return `could start with hours or minutes. Put a point before the fraction, like ${hours}:${minutes}.${seconds}.`;
+    return 'could start with minutes or hours. Write it with a point, like 1:07.500 or 1:07:50.000.';
   }
   if (seconds.length === 1) {
     return `could mean 0${seconds} or ${seconds}0 seconds. Write the seconds with two digits, like 01:07.500.`;

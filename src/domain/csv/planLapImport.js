@@ -8,26 +8,23 @@ import { findOutliers } from '../outliers';
 import { RuleError } from '../RuleError';
 import { formatCount } from '../text';
 import { createEntrantMatcher } from './matchEntrant';
-import { describeRepeatedLap } from './parseLapTimesCsv';
+import { createLapError, describeRepeatedLap } from './parseLapTimesCsv';
 
 function getCellKey({ round, lap }) {
   return `${round}:${lap}`;
 }
 
-/** Returns the error of a row whose entrant, round or lap is not in `event`, otherwise null. */
-function findCellError(event, { lineNumber, lap }, round, match) {
-  if (match.message) {
-    return { lineNumber, message: match.message };
+function findRoundError(event, round) {
+  return round > event.rounds
+    ? `This event has ${formatCount(event.rounds, 'round')}, so round ${round} doesn’t fit. Edit the event to add rounds.`
+    : null;
+}
+
+function findLapError(event, row, cell) {
+  if (row.lap > event.laps) {
+    return `This event has ${formatCount(event.laps, 'lap')} a round, so lap ${row.lap} doesn’t fit. Edit the event to add laps.`;
   }
-  if (round > event.rounds) {
-    const message = `This event has ${formatCount(event.rounds, 'round')}, so round ${round} doesn’t fit. Edit the event to add rounds.`;
-    return { lineNumber, message };
-  }
-  if (lap > event.laps) {
-    const message = `This event has ${formatCount(event.laps, 'lap')} a round, so lap ${lap} doesn’t fit. Edit the event to add laps.`;
-    return { lineNumber, lap, message };
-  }
-  return null;
+  return cell?.lineNumber ? describeRepeatedLap(row, cell.lineNumber) : null;
 }
 
 function createItem(entrant, { lineNumber, lap, ms, isInvalid }, round, previousLapTime) {
@@ -60,17 +57,18 @@ function listItems(eventData, sheet, defaultRound) {
     }
     const round = sheet.hasRoundColumn ? row.round : defaultRound;
     const match = matchEntrant(row);
-    const error = findCellError(eventData.event, row, round, match);
-    if (error) {
-      errors.push(error);
-      skippedLineNumber = error.lap ? null : lineNumber;
+    const lineError = match.message ?? findRoundError(eventData.event, round);
+    if (lineError) {
+      errors.push({ lineNumber, message: lineError });
+      skippedLineNumber = lineNumber;
       continue;
     }
     const cells = cellsByEntrantId.get(match.entrant.id);
     const cellKey = getCellKey({ round, lap });
     const cell = cells.get(cellKey);
-    if (cell?.lineNumber) {
-      errors.push({ lineNumber, lap, message: describeRepeatedLap(row, cell.lineNumber) });
+    const lapError = findLapError(eventData.event, row, cell);
+    if (lapError) {
+      errors.push(createLapError(row, lapError, sheet.hasNumberedLaps));
     } else {
       const item = createItem(match.entrant, row, round, cell?.lapTime);
       cells.set(cellKey, item);

@@ -36,11 +36,13 @@ export function countValues(row) {
   return row.cells.filter(Boolean).length;
 }
 
-// A lone word is a header only if it names the name column, so "Nick" stays in a list of names.
-function isHeader(row) {
-  return countValues(row) === 1
-    ? hasAnyColumn(row.columns, Object.keys(NAME_HEADERS))
-    : Object.keys(row.columns).length > 0;
+function isHeader(row, rowIndex) {
+  if (countValues(row) > 1) {
+    return Object.keys(row.columns).length > 0;
+  }
+  // Further down a list of names, "Pilot" is a name, while "Name" or "Players" is still a header.
+  const isHeading = rowIndex === 0 || /name|s$/.test(toHeaderKey(row.cells.join('')));
+  return isHeading && hasAnyColumn(row.columns, Object.keys(NAME_HEADERS));
 }
 
 /** Returns the delimiter and header row that name the most columns. `header` can be null. */
