@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { createCustomValuesSchema } from '../customFields';
 import { countPlayers, isBeforeStart, usesLaps } from '../event';
 import { MAX_ENTRANTS, MAX_LAP_TIMES_PER_EVENT, MIN_ENTRANTS } from '../limits';
-import { getSourceId, reviseEvent } from '../reviseEvent';
+import { reviseEvent } from '../reviseEvent';
 import { RuleError } from '../RuleError';
 import { summarizeLapTimes } from '../standings';
 import { formatInteger } from '../text';
@@ -39,14 +39,16 @@ function hasCellsWithinFormat(event) {
 
 /** An entrant's id is `eventId:sourceId`, and outlives the deletion of that participant or team. */
 function hasValidEntrantIds(event, { directory }) {
-  const sourcesById = event.entrantType === 'team' ? directory.teams : directory.participants;
-  return event.entrants.every(entrant => {
-    const sourceId = entrant.id.slice(event.id.length + 1);
-    const expectedSourceId = sourceId in sourcesById ? sourceId : null;
+  const isTeamEvent = event.entrantType === 'team';
+  const sourcesById = isTeamEvent ? directory.teams : directory.participants;
+  return event.entrants.every(({ id, participantId, teamId }) => {
+    const [, sourceId] = id.split(':');
+    const expectedReference = sourceId in sourcesById ? sourceId : null;
     return (
-      entrant.id === `${event.id}:${sourceId}` &&
+      id === `${event.id}:${sourceId}` &&
       isId(sourceId) &&
-      getSourceId(entrant) === expectedSourceId
+      participantId === (isTeamEvent ? null : expectedReference) &&
+      teamId === (isTeamEvent ? expectedReference : null)
     );
   });
 }

@@ -21,7 +21,9 @@ export function exportPdf(eventId) {
         shareFiles({ uris: [uri], mimeType: 'application/pdf', successMessage: 'PDF exported' }),
       );
     } catch (error) {
-      dispatch(reportError(error, 'Couldn’t create the PDF. Check your free space and try again.'));
+      dispatch(
+        reportError(error, 'Couldn’t create the PDF. Try again, or export the results as CSV.'),
+      );
     }
   };
 }
