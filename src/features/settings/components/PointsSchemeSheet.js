@@ -34,6 +34,7 @@ function PointsSchemeForm({ pointsScheme, onSave, onClose }) {
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'positions' });
   const positions = useWatch({ control, name: 'positions' });
   const editedScheme = toPointsScheme({ positions });
+  const errorMessage = getErrorMessage(formState.errors.positions);
   useSheetDismissGuard(formState.isDirty);
 
   async function saveScheme(values) {
@@ -58,7 +59,7 @@ function PointsSchemeForm({ pointsScheme, onSave, onClose }) {
             ))}
           </Row>
         </FieldFrame>
-        <FieldFrame label="Points by position" error={getErrorMessage(formState.errors.positions)}>
+        <FieldFrame label="Points by position">
           <PointsGrid control={control} fields={fields} />
         </FieldFrame>
         <Row>
@@ -83,6 +84,11 @@ function PointsSchemeForm({ pointsScheme, onSave, onClose }) {
           />
         </Row>
       </SheetScrollView>
+      {errorMessage ? (
+        <AppText role="alert" variant="caption" weight="medium" color="error">
+          {errorMessage}
+        </AppText>
+      ) : null}
       <Button label="Save points" onPress={handleSubmit(saveScheme)} />
     </>
   );

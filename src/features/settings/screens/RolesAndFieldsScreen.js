@@ -3,7 +3,7 @@ import { CatalogManager } from '../../catalog/components/CatalogManager';
 export function RolesAndFieldsScreen({ navigation }) {
   return (
     <CatalogManager
-      title="Roles and custom fields"
+      title="Roles and fields"
       collections={['roles', 'customFields']}
       onBack={navigation.goBack}
     />

@@ -101,7 +101,9 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
           message="Type a name above to add your first member."
         />
       ) : (
+        // The key returns the list to its top for each query.
         <CardList
+          key={query}
           items={candidates}
           getKey={participant => participant.id}
           header={newNameRow}

@@ -26,11 +26,11 @@ export function TeamCard({ team, captainName, onPress }) {
       </View>
       <Avatar isTeam name={team.name} tag={team.tag} color={team.color} size={56} />
       <Fill style={styles.texts}>
-        <AppText variant="title" numberOfLines={2} style={styles.name}>
+        <AppText variant="title" numberOfLines={3} style={styles.name}>
           {team.name}
         </AppText>
-        <Row gap={spacing.md}>
-          <View>
+        <Row isWrapping gap={0}>
+          <View style={styles.size}>
             <IconText icon="account-multiple" text={sizeText} color="textMuted" />
           </View>
           {captainName ? (
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   tint: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '60%' },
   texts: { gap: 2 },
   name: { fontSize: 18 },
+  size: { marginRight: spacing.md },
   chevron: { marginLeft: -spacing.sm },
 });

@@ -9,6 +9,7 @@ import { MemberRoleSheet } from './MemberRoleSheet';
 import { MemberRow } from './MemberRow';
 import { MembersHeader } from './MembersHeader';
 import { TeamFields } from './TeamFields';
+import { TeamPreview } from './TeamPreview';
 
 /** The scrolling part of Team Editor. `teamMembers` is the result of useTeamMembers. */
 export function TeamEditorBody({ form, teamMembers, footer }) {
@@ -28,7 +29,8 @@ export function TeamEditorBody({ form, teamMembers, footer }) {
         keyExtractor={row => row.participantId}
         ListHeaderComponent={
           <View style={styles.header}>
-            <TeamFields form={form} captainName={captainRow?.participant.displayName} />
+            <TeamPreview control={form.control} captainName={captainRow?.participant.displayName} />
+            <TeamFields control={form.control} setValue={form.setValue} />
             <MembersHeader
               hasMembers={memberRows.length > 0}
               onAddPress={() => setIsPickerOpen(true)}

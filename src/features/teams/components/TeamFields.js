@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormField } from '../../../components/form/FormField';
@@ -5,26 +6,19 @@ import { Row } from '../../../components/Row';
 import { MAX_TEAM_TAG_LENGTH } from '../../../domain/limits';
 import { suggestTeamTag } from '../../../domain/team';
 import { ColorField } from './ColorField';
-import { TeamCard } from './TeamCard';
 
-/** The live preview and the name, tag and colour fields of a team's `form`. */
-export function TeamFields({ form, captainName }) {
-  const { control, setValue } = form;
-  const { name, tag, color, members } = useWatch({ control });
+export const TeamFields = memo(function TeamFields({ control, setValue }) {
+  const [name, tag] = useWatch({ control, name: ['name', 'tag'] });
 
   function handleNameChange(nextName) {
     // The tag follows the name for as long as it equals the suggestion.
     if (tag === suggestTeamTag(name)) {
-      setValue('tag', suggestTeamTag(nextName));
+      setValue('tag', suggestTeamTag(nextName), { shouldDirty: true });
     }
   }
 
   return (
     <>
-      <TeamCard
-        team={{ name: name.trim() || 'Team name', tag: tag.trim(), color, members }}
-        captainName={captainName}
-      />
       <Row style={styles.row}>
         <FormField
           control={control}
@@ -50,7 +44,7 @@ export function TeamFields({ form, captainName }) {
       <FormField as={ColorField} control={control} name="color" label="Colour" />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },

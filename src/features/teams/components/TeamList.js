@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingAddButton';
+import { useScrollReset } from '../../../components/useScrollReset';
 import { findCaptainId } from '../../../domain/team';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { selectParticipant } from '../../participants/participantsSlice';
@@ -18,9 +19,11 @@ const TeamListItem = memo(function TeamListItem({ team, onPress }) {
   );
 });
 
-export function TeamList({ teams, onTeamPress }) {
+export function TeamList({ teams, scrollResetKey, onTeamPress }) {
+  const listRef = useScrollReset(scrollResetKey);
   return (
     <FlashList
+      ref={listRef}
       data={teams}
       keyExtractor={team => team.id}
       renderItem={({ item }) => <TeamListItem team={item} onPress={onTeamPress} />}

@@ -33,12 +33,14 @@ function TeamBrowser({ teams, onOpenEditor }) {
         </Row>
       </View>
       {matchingTeams.length > 0 ? (
-        // The key returns the list to its top when the order changes.
-        <TeamList
-          key={`${sort.sortKey}:${sort.isDescending}`}
-          teams={matchingTeams}
-          onTeamPress={onOpenEditor}
-        />
+        <>
+          <TeamList
+            teams={matchingTeams}
+            scrollResetKey={JSON.stringify({ query, sort })}
+            onTeamPress={onOpenEditor}
+          />
+          <FloatingAddButton label="New team" onPress={onOpenEditor} />
+        </>
       ) : (
         <EmptyState
           icon="magnify"
@@ -48,7 +50,6 @@ function TeamBrowser({ teams, onOpenEditor }) {
           <Button label="Show all teams" variant="secondary" onPress={() => setQuery('')} />
         </EmptyState>
       )}
-      {matchingTeams.length > 0 && <FloatingAddButton label="New team" onPress={onOpenEditor} />}
     </>
   );
 }
