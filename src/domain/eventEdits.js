@@ -2,9 +2,10 @@ import { STOPPED_CLOCK, stopClocks, updateEntrants } from './entrant';
 import { countPlayers, isBeforeStart, usesLaps } from './event';
 import { reviseEvent } from './reviseEvent';
 import { RuleError } from './RuleError';
+import { getClockState } from './stopwatch';
 import { formatCount } from './text';
 
-const FORMAT_FIELDS = ['rounds', 'laps', 'rankingMethod'];
+const FIELDS_LOCKED_BY_FINISH = ['rounds', 'laps', 'rankingMethod'];
 
 /** Names the first recorded lap time that satisfies `isHidden`, or returns null. */
 function describeHiddenLapTime(entrants, isHidden) {
@@ -28,7 +29,8 @@ function createHiddenCellRefusal(field, cellDescription) {
 
 function checkFinishedFormat({ event }, details) {
   const isRefused =
-    event.status === 'finished' && FORMAT_FIELDS.some(field => details[field] !== event[field]);
+    event.status === 'finished' &&
+    FIELDS_LOCKED_BY_FINISH.some(field => details[field] !== event[field]);
   return isRefused
     ? { field: 'rankingMethod', message: 'Reopen the event to change its rounds, laps or ranking.' }
     : null;
@@ -75,10 +77,10 @@ function checkMaxParticipants({ event }, { maxParticipants }) {
 }
 
 const EDIT_CHECKS = [
-  checkFinishedFormat,
   checkRankingMethod,
   checkRounds,
   checkLaps,
+  checkFinishedFormat,
   checkEntrantType,
   checkMaxParticipants,
 ];
@@ -88,21 +90,21 @@ export function listEditRefusals(eventData, details) {
   return EDIT_CHECKS.map(checkEdit => checkEdit(eventData, details)).filter(Boolean);
 }
 
-/**
- * A full round keeps its last stopwatch instant, which would count as a running lap again once the
- * round has a free cell. No instant applies to another round, or to an event without laps.
- */
+/** True when `details` removes the round, or the laps, that the stopwatch of `event` is timing. */
+export function removesTimedRound(event, details) {
+  return !usesLaps(details) || details.rounds < event.currentRound;
+}
+
 function clearStaleClocks(previousEvent, eventData) {
-  const { event } = eventData;
-  if (!usesLaps(event) || event.currentRound !== previousEvent.currentRound) {
+  if (removesTimedRound(previousEvent, eventData.event)) {
     return stopClocks(eventData);
   }
-  if (event.laps === previousEvent.laps) {
+  if (eventData.event.laps === previousEvent.laps) {
     return eventData;
   }
-  const isLastCell = ({ round, lap }) => round === event.currentRound && lap === previousEvent.laps;
+  // A full round keeps its last instant, which an added lap would turn into a running lap.
   return updateEntrants(eventData, entrant =>
-    entrant.lapTimes.some(isLastCell) ? STOPPED_CLOCK : null,
+    getClockState(entrant, previousEvent) === 'full' ? STOPPED_CLOCK : null,
   );
 }
 

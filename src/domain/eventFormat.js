@@ -22,7 +22,10 @@ function getDefaultModeId(categoryId) {
   return categoryId === RACING_CATEGORY_ID ? RACE_MODE_ID : CUSTOM_MODE_ID;
 }
 
-function getTimedRankingMethod(modeId) {
+function getTimedRankingMethod(modeId, event) {
+  if (event?.modeId === modeId && usesLaps(event)) {
+    return event.rankingMethod;
+  }
   return modeId === QUALIFYING_MODE_ID ? 'bestLap' : 'totalTime';
 }
 
@@ -34,13 +37,13 @@ export function changeRankingMethod(format, rankingMethod, { event }) {
   return { ...format, rankingMethod, laps };
 }
 
-export function changeLaps(format, laps) {
+export function changeLaps(format, laps, { event }) {
   const lapCount = Number.parseInt(laps, 10);
   if (lapCount === 0) {
     return { ...format, laps, rankingMethod: 'totalScore' };
   }
   if (lapCount > 0 && !usesLaps(format)) {
-    return { ...format, laps, rankingMethod: getTimedRankingMethod(format.modeId) };
+    return { ...format, laps, rankingMethod: getTimedRankingMethod(format.modeId, event) };
   }
   return { ...format, laps };
 }
@@ -56,7 +59,7 @@ function preselectRankingMethod(previousFormat, format, { modes, event }) {
   }
   return couldUseLaps && format.modeId === previousFormat.modeId
     ? format.rankingMethod
-    : getTimedRankingMethod(format.modeId);
+    : getTimedRankingMethod(format.modeId, event);
 }
 
 function applyCategoryAndMode(previousFormat, fields, context) {

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import { selectCategory, selectMode } from '../catalog/catalogSlice';
+import { selectEntrants } from '../timing/entrantsSlice';
 import { selectEvents } from './eventsSlice';
 
 /** Returns the live events, latest start first. */
@@ -15,4 +16,15 @@ export const selectLiveEvents = createSelector([selectEvents], events =>
 /** Returns the names of the category and mode of `event`: "Racing · Qualifying". */
 export function selectCategoryModeLabel(state, event) {
   return `${selectCategory(state, event.categoryId).name} · ${selectMode(state, event.modeId).name}`;
+}
+
+/** Returns the name of the entrant with the gold medal, or null. It needs no lap times. */
+export function selectWinnerName(state, event) {
+  const [firstResult] = event.results;
+  if (firstResult?.medal !== 'gold') {
+    return null;
+  }
+  return (
+    selectEntrants(state, event.id).find(({ id }) => id === firstResult.entrantId)?.name ?? null
+  );
 }

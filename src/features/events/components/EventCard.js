@@ -11,9 +11,9 @@ import { formatPlayerCount } from '../../../domain/eventLabels';
 import { spacing } from '../../../theme/tokens';
 import { selectCategory } from '../../catalog/catalogSlice';
 import { useDateFormats } from '../../shell/useDateFormats';
-import { selectCategoryModeLabel } from '../eventSelectors';
+import { selectCategoryModeLabel, selectWinnerName } from '../eventSelectors';
 import { EventStatusChip } from './EventStatusChip';
-import { IconText } from './IconText';
+import { IconText, IconTextList } from './IconText';
 import { PrivateMark } from './PrivateMark';
 
 /** An event's cover and summary, which opens Event Detail. */
@@ -22,6 +22,7 @@ export const EventCard = memo(function EventCard({ event }) {
   const { formatDateTime } = useDateFormats();
   const category = useSelector(state => selectCategory(state, event.categoryId));
   const categoryModeLabel = useSelector(state => selectCategoryModeLabel(state, event));
+  const winnerName = useSelector(state => selectWinnerName(state, event));
 
   const dateText = formatDateTime(event.startsAt);
   const capSuffix = event.maxParticipants === null ? '' : `/${event.maxParticipants}`;
@@ -31,7 +32,7 @@ export const EventCard = memo(function EventCard({ event }) {
     categoryModeLabel,
     dateText,
     formatPlayerCount(event),
-    event.status,
+    winnerName ? `finished, won by ${winnerName}` : event.status,
   ].join(', ');
 
   return (
@@ -47,16 +48,19 @@ export const EventCard = memo(function EventCard({ event }) {
           </AppText>
           {event.visibility === 'private' && <PrivateMark size={16} />}
         </Row>
+        {winnerName ? (
+          <IconText icon="crown" text={`Won by ${winnerName}`} color="onCover" />
+        ) : null}
       </EventCover>
       <Row style={styles.footer}>
-        <Row isWrapping gap={spacing.xs} style={styles.summary}>
+        <IconTextList style={styles.summary}>
           <IconText icon="calendar-blank-outline" text={dateText} color="textMuted" />
           <IconText
             icon="account-multiple"
             text={`${countPlayers(event)}${capSuffix}`}
             color="textMuted"
           />
-        </Row>
+        </IconTextList>
         <EventStatusChip status={event.status} />
       </Row>
     </Card>
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
   cover: { minHeight: 84, gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 15 },
   name: { flexShrink: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  summary: { flex: 1, columnGap: 14 },
+  summary: { flex: 1 },
 });

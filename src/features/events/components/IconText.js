@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
+import { spacing } from '../../../theme/tokens';
 
 /** One line of text after a small icon of the same colour. */
 export function IconText({ icon, text, color, variant }) {
@@ -15,6 +16,12 @@ export function IconText({ icon, text, color, variant }) {
   );
 }
 
+/** Lays IconText items out in a row that wraps. */
+export function IconTextList({ style, children }) {
+  return <View style={[styles.list, style]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: spacing.xs },
   shrinking: { flexShrink: 1 },
 });

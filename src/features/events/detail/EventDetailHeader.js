@@ -12,7 +12,7 @@ import { GUTTER, spacing } from '../../../theme/tokens';
 import { selectCategory } from '../../catalog/catalogSlice';
 import { useDateFormats } from '../../shell/useDateFormats';
 import { EventStatusChip } from '../components/EventStatusChip';
-import { IconText } from '../components/IconText';
+import { IconText, IconTextList } from '../components/IconText';
 import { PrivateMark } from '../components/PrivateMark';
 import { selectCategoryModeLabel } from '../eventSelectors';
 import { EventMenu } from './EventMenu';
@@ -64,14 +64,14 @@ export function EventDetailHeader({ event }) {
         </AppText>
         {event.visibility === 'private' && <PrivateMark size={20} />}
       </Row>
-      <Row isWrapping gap={spacing.xs} style={styles.summary}>
+      <IconTextList>
         <IconText
           icon="calendar-blank-outline"
           text={formatDateTime(event.startsAt)}
           color="onCover"
         />
         <IconText icon="repeat" text={formatEventFormat(event)} color="onCover" />
-      </Row>
+      </IconTextList>
     </EventCover>
   );
 }
@@ -81,5 +81,4 @@ const styles = StyleSheet.create({
   toolbar: { marginBottom: spacing.sm },
   category: { flex: 1 },
   name: { flexShrink: 1 },
-  summary: { columnGap: 14 },
 });

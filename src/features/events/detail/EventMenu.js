@@ -16,8 +16,8 @@ export function EventMenu({ event }) {
     label: 'Duplicate event',
     description:
       event.status === 'finished'
-        ? 'A new event with this roster in finishing order'
-        : 'A new event with the same settings, roster and teams',
+        ? 'Copy it with the roster in finishing order'
+        : 'Copy its settings, roster and teams',
     icon: 'content-copy',
     onPress: handleDuplicatePress,
   };

@@ -12,6 +12,9 @@ import { selectTimeFormat } from '../../settings/settingsSlice';
 import { useDateFormats } from '../../shell/useDateFormats';
 import { FieldRow } from './FieldRow';
 
+// A date that includes its year does not fit half the screen's width.
+const MAX_HALF_WIDTH_DATE_LENGTH = 'Wed 29 Nov'.length;
+
 /** Presents the device's picker while mounted: in a sheet if it is inline, else as its own dialog. */
 function DevicePicker({ label, mode, value, onChange, onClose }) {
   const { isInline, Picker } = useServices().dateTimePicker;
@@ -65,12 +68,13 @@ function PickerField({ label, icon, text, ...pickerProps }) {
 /** A date field and a time field that edit one ISO instant. */
 export function DateTimeField({ value, onChange }) {
   const { formatDate, formatTime } = useDateFormats();
+  const dateText = formatDate(value);
   return (
-    <FieldRow>
+    <FieldRow isStacked={dateText.length > MAX_HALF_WIDTH_DATE_LENGTH}>
       <PickerField
         label="Date"
         icon="calendar-blank-outline"
-        text={formatDate(value)}
+        text={dateText}
         mode="date"
         value={value}
         onChange={date => onChange(combineDateAndTime({ date, time: value }))}

@@ -1,11 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/form/FormField';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
+import { removesTimedRound } from '../../../domain/eventEdits';
 import {
   createEventFormSchema,
   createEventFormValues,
@@ -15,6 +17,7 @@ import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
 import { selectCustomFields } from '../../catalog/catalogSlice';
 import { selectEntrants } from '../../timing/entrantsSlice';
+import { useConfirmClockStop } from '../../timing/stopwatch/useConfirmClockStop';
 import { selectEvent } from '../eventsSlice';
 import { saveEvent } from '../eventThunks';
 import { AttendanceFields } from './AttendanceFields';
@@ -30,6 +33,8 @@ export function EventForm({ eventId, onSaved }) {
   const event = useSelector(state => selectEvent(state, eventId));
   const entrants = useSelector(state => selectEntrants(state, eventId));
   const customFields = useSelector(selectCustomFields);
+  const confirmClockStop = useConfirmClockStop(eventId);
+  const scrollViewRef = useRef(null);
 
   const [defaultValues] = useState(() =>
     createEventFormValues({ event, customFields, now: clock.getNow() }),
@@ -41,6 +46,9 @@ export function EventForm({ eventId, onSaved }) {
 
   async function handleValidSubmit(values) {
     const details = toEventDetails(values, customFields);
+    if (event && removesTimedRound(event, details) && !(await confirmClockStop())) {
+      return;
+    }
     const { isSuccess, value: eventData } = await dispatch(saveEvent({ eventId, details }));
     if (isSuccess) {
       releaseGuard();
@@ -48,9 +56,17 @@ export function EventForm({ eventId, onSaved }) {
     }
   }
 
+  // Focusing an invalid text field scrolls to it, but the ranking field cannot take focus.
+  function handleInvalidSubmit(errors) {
+    if (errors.rankingMethod) {
+      Keyboard.dismiss();
+      scrollViewRef.current.scrollTo({ y: 0 });
+    }
+  }
+
   return (
     <>
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
         <FormField
           control={control}
           name="name"
@@ -74,7 +90,11 @@ export function EventForm({ eventId, onSaved }) {
         {event && <DeleteEventButton event={event} onDeleted={releaseGuard} />}
       </ScreenScrollView>
       <ActionBar>
-        <Button flex={1} label="Save event" onPress={form.handleSubmit(handleValidSubmit)} />
+        <Button
+          flex={1}
+          label="Save event"
+          onPress={form.handleSubmit(handleValidSubmit, handleInvalidSubmit)}
+        />
       </ActionBar>
     </>
   );

@@ -1,19 +1,22 @@
 import { Children } from 'react';
-import { StyleSheet } from 'react-native';
-import { Fill } from '../../../components/Fill';
-import { Row } from '../../../components/Row';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/tokens';
 
-/** Lays fields out in equal columns, top-aligned so that one's error does not move the other. */
-export function FieldRow({ children }) {
+/** Lays fields out in equal columns or, with `isStacked`, at full width. */
+export function FieldRow({ isStacked, children }) {
   return (
-    <Row gap={10} style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {Children.toArray(children).map(child => (
-        <Fill key={child.key}>{child}</Fill>
+        <View key={child.key} style={!isStacked && styles.column}>
+          {child}
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  stack: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: 10 },
+  column: { flex: 1 },
 });

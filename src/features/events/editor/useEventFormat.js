@@ -28,7 +28,7 @@ export function useEventFormat({ control, setValue, trigger }, event) {
     format,
     handleCategoryChange: categoryId => setFormat(changeCategory(format, categoryId, context)),
     handleModeChange: modeId => setFormat(changeMode(format, modeId, context)),
-    handleLapsChange: laps => setFormat(changeLaps(format, laps)),
+    handleLapsChange: laps => setFormat(changeLaps(format, laps, context)),
     handleRankingMethodChange: method => setFormat(changeRankingMethod(format, method, context)),
   };
 }
