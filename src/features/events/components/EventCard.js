@@ -54,7 +54,12 @@ export const EventCard = memo(function EventCard({ event }) {
       </EventCover>
       <Row style={styles.footer}>
         <IconTextList style={styles.summary}>
-          <IconText icon="calendar-blank-outline" text={dateText} color="textMuted" />
+          <IconText
+            icon="calendar-blank-outline"
+            text={dateText}
+            color="textMuted"
+            numberOfLines={2}
+          />
           <IconText
             icon="account-multiple"
             text={`${countPlayers(event)}${capSuffix}`}

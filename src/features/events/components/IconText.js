@@ -4,12 +4,17 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { spacing } from '../../../theme/tokens';
 
-/** One line of text after a small icon of the same colour. */
-export function IconText({ icon, text, color, variant }) {
+/** Text after a small icon of the same colour. */
+export function IconText({ icon, text, color, variant, numberOfLines = 1 }) {
   return (
     <Row gap={6} style={styles.shrinking}>
       <Icon name={icon} size={16} color={color} />
-      <AppText variant={variant} color={color} numberOfLines={1} style={styles.shrinking}>
+      <AppText
+        variant={variant}
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.shrinking}
+      >
         {text}
       </AppText>
     </Row>

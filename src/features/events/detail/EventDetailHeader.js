@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -17,8 +17,16 @@ import { PrivateMark } from '../components/PrivateMark';
 import { selectCategoryModeLabel } from '../eventSelectors';
 import { EventMenu } from './EventMenu';
 
-// The longest name that fits one line of a narrow phone at the headline size.
-const MAX_HEADLINE_LENGTH = 20;
+// A shorter window gets the compact header, which leaves more height for the tabs' lists.
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const MAX_SINGLE_LINE_NAME_LENGTH = 20;
+
+function getNameVariant(name, isCompact) {
+  if (name.length > MAX_SINGLE_LINE_NAME_LENGTH) {
+    return isCompact ? 'subtitle' : 'title';
+  }
+  return isCompact ? 'title' : 'headline';
+}
 
 export function EventDetailHeader({ event }) {
   const navigation = useNavigation();
@@ -28,16 +36,26 @@ export function EventDetailHeader({ event }) {
   const category = useSelector(state => selectCategory(state, event.categoryId));
   const categoryModeLabel = useSelector(state => selectCategoryModeLabel(state, event));
 
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const statusLabels = (
+    <View style={isCompact ? styles.compactStatus : styles.status}>
+      <EventStatusChip status={event.status} />
+      <AppText variant="label" color="onCover" numberOfLines={1} style={styles.category}>
+        {categoryModeLabel}
+      </AppText>
+    </View>
+  );
+
   return (
     <EventCover
       category={category}
-      iconSize={168}
+      iconSize={isCompact ? 120 : 150}
       style={[styles.cover, { paddingTop: insets.top + spacing.sm }]}
     >
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Row gap={10} style={styles.toolbar}>
+      <Row gap={10}>
         <IconButton variant="cover" icon="chevron-left" label="Back" onPress={navigation.goBack} />
-        <Fill />
+        <Fill>{isCompact && statusLabels}</Fill>
         <IconButton
           variant="cover"
           icon="pencil-outline"
@@ -46,16 +64,12 @@ export function EventDetailHeader({ event }) {
         />
         <EventMenu event={event} />
       </Row>
-      <Row gap={10}>
-        <EventStatusChip status={event.status} />
-        <AppText variant="label" color="onCover" numberOfLines={1} style={styles.category}>
-          {categoryModeLabel}
-        </AppText>
-      </Row>
+      {!isCompact && statusLabels}
       <Row>
         <AppText
           role="heading"
-          variant={event.name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          variant={getNameVariant(event.name, isCompact)}
+          weight="bold"
           color="onCover"
           numberOfLines={3}
           style={styles.name}
@@ -78,7 +92,8 @@ export function EventDetailHeader({ event }) {
 
 const styles = StyleSheet.create({
   cover: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: spacing.lg },
-  toolbar: { marginBottom: spacing.sm },
-  category: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: spacing.sm },
+  compactStatus: { alignItems: 'flex-start', gap: spacing.xs },
+  category: { flexShrink: 1, maxWidth: '100%' },
   name: { flexShrink: 1 },
 });

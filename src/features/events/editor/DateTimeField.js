@@ -12,8 +12,9 @@ import { selectTimeFormat } from '../../settings/settingsSlice';
 import { useDateFormats } from '../../shell/useDateFormats';
 import { FieldRow } from './FieldRow';
 
-// A date that includes its year does not fit half the screen's width.
-const MAX_HALF_WIDTH_DATE_LENGTH = 'Wed 29 Nov'.length;
+const MAX_LENGTH_WITHOUT_YEAR = 'Wed 29 Nov'.length;
+const WIDTH_WITHOUT_YEAR = 164;
+const WIDTH_WITH_YEAR = 210;
 
 /** Presents the device's picker while mounted: in a sheet if it is inline, else as its own dialog. */
 function DevicePicker({ label, mode, value, onChange, onClose }) {
@@ -69,8 +70,9 @@ function PickerField({ label, icon, text, ...pickerProps }) {
 export function DateTimeField({ value, onChange }) {
   const { formatDate, formatTime } = useDateFormats();
   const dateText = formatDate(value);
+  const hasYear = dateText.length > MAX_LENGTH_WITHOUT_YEAR;
   return (
-    <FieldRow isStacked={dateText.length > MAX_HALF_WIDTH_DATE_LENGTH}>
+    <FieldRow minColumnWidth={hasYear ? WIDTH_WITH_YEAR : WIDTH_WITHOUT_YEAR}>
       <PickerField
         label="Date"
         icon="calendar-blank-outline"

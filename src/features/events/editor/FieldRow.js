@@ -1,13 +1,14 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
 
-/** Lays fields out in equal columns or, with `isStacked`, at full width. */
-export function FieldRow({ isStacked, children }) {
+/** Lays fields out in equal columns, which stack where `minColumnWidth` does not fit the text size. */
+export function FieldRow({ minColumnWidth = 150, children }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={isStacked ? styles.stack : styles.row}>
+    <View style={styles.row}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={!isStacked && styles.column}>
+        <View key={child.key} style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>
           {child}
         </View>
       ))}
@@ -16,7 +17,6 @@ export function FieldRow({ isStacked, children }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.lg },
-  row: { flexDirection: 'row', gap: 10 },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.lg },
+  column: { flexGrow: 1, flexShrink: 1 },
 });
