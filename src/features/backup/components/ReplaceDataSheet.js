@@ -45,6 +45,11 @@ export function ReplaceDataSheet({ backup, onBackUp, onConfirm, onClose }) {
         {liveEventNames.length > 0 && (
           <Banner message={formatLiveWarning(liveEventNames, texts.outcome)} />
         )}
+        {hasData && (
+          <ListGroup isInset>
+            <BackUpRow title="Back up first" onPress={onBackUp} />
+          </ListGroup>
+        )}
         <DataCounts counts={counts} nextCounts={backupSummary?.counts} />
         {backupSummary?.liveEventNames.length > 0 && (
           <Banner
@@ -52,11 +57,6 @@ export function ReplaceDataSheet({ backup, onBackUp, onConfirm, onClose }) {
             icon="timer-outline"
             message={`${formatNameList(backupSummary.liveEventNames)} will come back live, with the stopwatch stopped.`}
           />
-        )}
-        {hasData && (
-          <ListGroup isInset>
-            <BackUpRow title="Back up first" onPress={onBackUp} />
-          </ListGroup>
         )}
       </SheetScrollView>
       <Row gap={10}>
