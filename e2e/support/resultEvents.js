@@ -6,6 +6,11 @@ import { buildLapTimes } from '../../test/builders';
 
 const LAP_OFFSETS_MS = [1310, 420, 0, 265, 730];
 
+const APEX = { tag: 'APX', color: '#FF7A45' };
+const NOVA = { tag: 'NVA', color: '#4DB2FF' };
+const REDLINE = { tag: 'RDR', color: '#FF5C8A' };
+const VOLTAGE = { tag: 'VLT', color: '#42E0B0' };
+
 function buildKartLaps(...bestLapsMs) {
   return buildLapTimes(...bestLapsMs.map(ms => LAP_OFFSETS_MS.map(offsetMs => ms + offsetMs)));
 }
@@ -22,14 +27,14 @@ export const KART_CUP = {
     Voltage: ['Ines Duarte', 'Sam Okoro'],
   },
   timing: {
-    'Zoë Laurent': { lapTimes: buildKartLaps(67_133, 66_902, 66_391) },
-    'Mika Tanaka': { lapTimes: buildKartLaps(66_204, 67_659, 66_848) },
-    'Kofi Mensah': { lapTimes: buildKartLaps(68_244, 66_870, 66_883) },
-    'Dev Rao': { lapTimes: buildKartLaps(67_702, 67_566, 66_515), penaltyMs: 5000 },
-    'Ines Duarte': { lapTimes: buildKartLaps(68_021, 69_222, 67_402) },
-    'Lena Vogel': { lapTimes: buildKartLaps(68_708, 68_222, 67_955) },
-    'Sam Okoro': { lapTimes: buildKartLaps(69_836, 69_537, 68_730) },
-    'Noor Haddad': { lapTimes: buildKartLaps(70_590, 70_114), finishStatus: 'dnf' },
+    'Zoë Laurent': { ...NOVA, lapTimes: buildKartLaps(67_133, 66_902, 66_391) },
+    'Mika Tanaka': { ...APEX, lapTimes: buildKartLaps(66_204, 67_659, 66_848) },
+    'Kofi Mensah': { ...APEX, lapTimes: buildKartLaps(68_244, 66_870, 66_883) },
+    'Dev Rao': { ...REDLINE, lapTimes: buildKartLaps(67_702, 67_566, 66_515), penaltyMs: 5000 },
+    'Ines Duarte': { ...VOLTAGE, lapTimes: buildKartLaps(68_021, 69_222, 67_402) },
+    'Lena Vogel': { ...NOVA, lapTimes: buildKartLaps(68_708, 68_222, 67_955) },
+    'Sam Okoro': { ...VOLTAGE, lapTimes: buildKartLaps(69_836, 69_537, 68_730) },
+    'Noor Haddad': { ...REDLINE, lapTimes: buildKartLaps(70_590, 70_114), finishStatus: 'dnf' },
   },
 };
 

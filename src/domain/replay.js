@@ -1,44 +1,50 @@
 import memoize from 'lodash/memoize';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { INITIAL_TIMING_FIELDS } from './entrant';
-import { calculateStandings, summarizeLapTimes } from './standings';
+import { calculateStandings } from './standings';
 
-const EMPTY_LAP_SUMMARY = summarizeLapTimes([]);
+// The loops over lap times are indexed, which is several times faster on an engine without a JIT.
 
 /** Returns the distinct values of `field`, "round" or "lap", that have a lap time, ascending. */
 function listRecordedNumbers(entrants, field) {
-  const numbers = new Set();
-  entrants.forEach(({ lapTimes }) => lapTimes.forEach(lapTime => numbers.add(lapTime[field])));
-  return [...numbers].sort((first, second) => first - second);
+  const isRecordedByNumber = [];
+  for (const { lapTimes } of entrants) {
+    for (let index = 0; index < lapTimes.length; index += 1) {
+      isRecordedByNumber[lapTimes[index][field]] = true;
+    }
+  }
+  return Object.keys(isRecordedByNumber).map(Number);
 }
 
-/** Returns the total and the best valid lap (Infinity while there is none) after each lap time. */
-function calculateRunningTotals(lapTimes) {
-  const totalsMs = new Float64Array(lapTimes.length);
-  const bestLapsMs = new Float64Array(lapTimes.length);
+/** Returns one entrant's lap count, total and best valid lap after each step, in one pass. */
+function calculateRunningTotals(lapTimes, stepUnit, stepNumbers) {
+  const lapCounts = new Uint16Array(stepNumbers.length);
+  const totalsMs = new Float64Array(stepNumbers.length);
+  const bestLapsMs = new Float64Array(stepNumbers.length);
+  let lapCount = 0;
   let totalMs = 0;
   let bestLapMs = Infinity;
-  lapTimes.forEach(({ ms, isInvalid }, index) => {
-    totalMs += ms;
-    if (ms < bestLapMs && !isInvalid) {
-      bestLapMs = ms;
+  for (let stepIndex = 0; stepIndex < stepNumbers.length; stepIndex += 1) {
+    while (lapCount < lapTimes.length && lapTimes[lapCount][stepUnit] <= stepNumbers[stepIndex]) {
+      const { ms, isInvalid } = lapTimes[lapCount];
+      lapCount += 1;
+      totalMs += ms;
+      if (ms < bestLapMs && !isInvalid) {
+        bestLapMs = ms;
+      }
     }
-    totalsMs[index] = totalMs;
-    bestLapsMs[index] = bestLapMs;
-  });
-  return { totalsMs, bestLapsMs };
+    lapCounts[stepIndex] = lapCount;
+    totalsMs[stepIndex] = totalMs;
+    bestLapsMs[stepIndex] = bestLapMs;
+  }
+  return { lapCounts, totalsMs, bestLapsMs };
 }
 
-/** Returns the summary of the first `lapCount` lap times, in constant time. */
-function getRunningSummary({ totalsMs, bestLapsMs }, lapCount) {
-  if (lapCount === 0) {
-    return EMPTY_LAP_SUMMARY;
-  }
-  const bestLapMs = bestLapsMs[lapCount - 1];
+/** Returns what summarizeLapTimes would for the lap times up to `stepIndex`, in constant time. */
+function getStepSummary({ lapCounts, totalsMs, bestLapsMs }, stepIndex) {
   return {
-    lapCount,
-    totalMs: totalsMs[lapCount - 1],
-    bestLapMs: bestLapMs === Infinity ? null : bestLapMs,
+    lapCount: lapCounts[stepIndex],
+    totalMs: lapCounts[stepIndex] === 0 ? null : totalsMs[stepIndex],
+    bestLapMs: bestLapsMs[stepIndex] === Infinity ? null : bestLapsMs[stepIndex],
   };
 }
 
@@ -58,18 +64,19 @@ export function createReplay(entrants, rankingMethod) {
   }
   const stepUnit = roundNumbers.length === 1 ? 'lap' : 'round';
   const stepNumbers = stepUnit === 'lap' ? listRecordedNumbers(entrants, 'lap') : roundNumbers;
-  const runningTotals = entrants.map(entrant => calculateRunningTotals(entrant.lapTimes));
+  const runningTotals = entrants.map(entrant =>
+    calculateRunningTotals(entrant.lapTimes, stepUnit, stepNumbers),
+  );
+  const initialEntrants = entrants.map(entrant => ({ ...entrant, ...INITIAL_TIMING_FIELDS }));
 
   function getStandings(stepIndex) {
     if (stepIndex === stepNumbers.length - 1) {
       return calculateStandings(entrants, rankingMethod);
     }
-    const lastCell = { [stepUnit]: stepNumbers[stepIndex] };
-    const stepEntrants = entrants.map((entrant, index) => {
-      const lapCount = sortedLastIndexBy(entrant.lapTimes, lastCell, cell => cell[stepUnit]);
-      const lapSummary = getRunningSummary(runningTotals[index], lapCount);
-      return { ...entrant, ...INITIAL_TIMING_FIELDS, lapSummary };
-    });
+    const stepEntrants = initialEntrants.map((entrant, index) => ({
+      ...entrant,
+      lapSummary: getStepSummary(runningTotals[index], stepIndex),
+    }));
     return calculateStandings(stepEntrants, rankingMethod);
   }
 

@@ -6,12 +6,12 @@ const BANNERS_BY_STATUS = {
   live: {
     tone: 'warning',
     icon: 'timer-sand',
-    message: 'Provisional. Medals are awarded when you finish the event.',
+    message: 'Provisional. Medals come at the finish.',
   },
   cancelled: {
     tone: 'error',
     icon: 'cancel',
-    message: 'This event was cancelled, so no medals were awarded.',
+    message: 'Event cancelled. No medals awarded.',
   },
 };
 

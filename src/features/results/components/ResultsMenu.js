@@ -41,7 +41,7 @@ export function ResultsMenu({ event, hasLapTimes }) {
     },
     usesLaps(event) && {
       label: 'Export lap times CSV',
-      description: hasLapTimes ? 'Every lap, one per row' : 'No lap times were recorded',
+      description: hasLapTimes ? 'Every lap, ready to import again' : 'No lap times were recorded',
       icon: 'timer-outline',
       isDisabled: !hasLapTimes,
       onPress: () => dispatch(exportLapTimesCsv(eventId)),

@@ -14,7 +14,7 @@ const STEPS_BY_MEDAL = {
   bronze: { minHeight: 58, fontSize: 22, delayMs: 150 },
 };
 
-/** One medallist on their step. `isRising` is read on mount only. */
+/** One medallist on their step, which rises into view when mounted with `isRising`. */
 export function PodiumColumn({ row, isTeam, isRising }) {
   const { minHeight, fontSize, delayMs } = STEPS_BY_MEDAL[row.medal];
   const [, medalColor] = MEDAL_GRADIENTS[row.medal];

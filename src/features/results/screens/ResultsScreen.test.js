@@ -53,7 +53,7 @@ describe('results table', () => {
 
   test.each([
     ['live', /^Provisional results/],
-    ['cancelled', /^This event was cancelled/],
+    ['cancelled', /^Event cancelled/],
   ])('states that a %s event is not final, and shows no medal', async (status, expectedText) => {
     await renderResults({ status });
 
@@ -116,8 +116,8 @@ describe('Replay segment', () => {
 
 describe('Results menu', () => {
   test.each([
-    [/Export results CSV/, /results\.csv$/],
-    [/Export lap times CSV/, /lap.*\.csv$/],
+    ['Export results CSV', /results\.csv$/],
+    ['Export lap times CSV', /lap.*\.csv$/],
   ])('%s shares its file', async (name, expectedUri) => {
     const { user, services } = await renderResults();
 
