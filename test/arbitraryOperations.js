@@ -23,7 +23,20 @@ import { SPECIAL_NAMES } from './specialNames';
 
 // Each function takes the result of createPayload and returns a thunk, or a falsy value when the
 // record that it needs does not exist. A thunk ignores the payload fields that it does not use.
+const TIMING_THUNK_CREATORS = {
+  recordValue: payload => (payload.lap === null ? saveScore(payload) : saveLapTime(payload)),
+  setLapValidity: payload => setLapValidity({ ...payload, isInvalid: true }),
+  splitLapTime,
+  setFinishStatus,
+  setPenalty: payload => setPenalty({ ...payload, penaltyReason: payload.name }),
+  moveEntrant: payload => positionThunks.moveEntrant({ ...payload, position: 1 }),
+  keepTieOrder: positionThunks.keepTieOrder,
+  setRankingMethod: positionThunks.setRankingMethod,
+  undoLastChange,
+};
+
 const THUNK_CREATORS = {
+  ...TIMING_THUNK_CREATORS,
   ...statusThunks,
   duplicateEvent,
   createEvent: ({ name, entrantType }) =>
@@ -49,15 +62,6 @@ const THUNK_CREATORS = {
   deleteTeam,
   createRole: ({ name }) =>
     saveCatalogItem({ collection: 'roles', fields: { name, scope: 'event' } }),
-  recordValue: payload => (payload.lap === null ? saveScore(payload) : saveLapTime(payload)),
-  setLapValidity: payload => setLapValidity({ ...payload, isInvalid: true }),
-  splitLapTime,
-  setFinishStatus,
-  setPenalty: payload => setPenalty({ ...payload, penaltyReason: payload.name }),
-  moveEntrant: payload => positionThunks.moveEntrant({ ...payload, position: 1 }),
-  keepTieOrder: positionThunks.keepTieOrder,
-  setRankingMethod: positionThunks.setRankingMethod,
-  undoLastChange,
   savePointsScheme: ({ score }) => saveSettings({ fields: { pointsScheme: [Math.abs(score)] } }),
 };
 
@@ -81,10 +85,15 @@ export const operationArbitrary = fc.record({
   rankingMethod: fc.constantFrom('totalTime', 'bestLap'),
 });
 
+function listTargetEvents(state, type) {
+  const liveEvents = selectEvents(state).filter(event => event.status === 'live');
+  return type in TIMING_THUNK_CREATORS && liveEvents.length > 0 ? liveEvents : selectEvents(state);
+}
+
 /** Resolves the operation's indexes to records that exist in `state`. */
-function createPayload({ eventIndex, recordIndex, ...values }, state) {
+function createPayload({ type, eventIndex, recordIndex, ...values }, state) {
   const pickId = records => records[recordIndex % records.length]?.id;
-  const events = selectEvents(state);
+  const events = listTargetEvents(state, type);
   const event = events[eventIndex % events.length];
   const entrants = selectEntrants(state, event.id);
   return {
@@ -100,8 +109,8 @@ function createPayload({ eventIndex, recordIndex, ...values }, state) {
   };
 }
 
-export async function runOperation(store, { type, ...operation }) {
-  const thunk = THUNK_CREATORS[type](createPayload(operation, store.getState()));
+export async function runOperation(store, operation) {
+  const thunk = THUNK_CREATORS[operation.type](createPayload(operation, store.getState()));
   if (thunk) {
     await store.dispatch(thunk);
   }

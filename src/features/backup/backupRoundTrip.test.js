@@ -1,12 +1,17 @@
 import fc from 'fast-check';
+import uniqueId from 'lodash/uniqueId';
+import { loadSampleData } from '../../../dev/sampleData/loadSampleData';
 import { operationArbitrary, runOperation } from '../../../test/arbitraryOperations';
 import { backUpToText, restoreFromText } from '../../../test/backupSteps';
 import { buildCompleteCollections } from '../../../test/buildCompleteCollections';
 import { EVENT_ID, TEST_NOW } from '../../../test/builders';
-import { createTestStore } from '../../../test/createTestStore';
+import { createFakeServices } from '../../../test/createFakeServices';
+import { createTestStore, loadStore } from '../../../test/createTestStore';
 import { readAllData } from '../../../test/readAllData';
+import { parseRosterCsv } from '../../domain/csv/parseRosterCsv';
 import { selectToast } from '../../store/toastSlice';
 import { cancelEvent, finishEvent, reopenEvent } from '../events/eventStatusThunks';
+import { importSheet } from '../import/importThunks';
 import { deleteParticipant } from '../participants/participantThunks';
 import { removeEntrant, unlinkTeam } from '../roster/rosterThunks';
 import { selectSettings } from '../settings/settingsSlice';
@@ -45,6 +50,12 @@ test('backup, erase and restore returns identical data after any sequence of ope
 
 const finishRelay = finishEvent({ eventId: 'relay' });
 const deleteWinner = deleteParticipant({ participantId: 'zoe-laurent' });
+const importRoster = importSheet({
+  eventId: 'draft',
+  kind: 'roster',
+  sheet: parseRosterCsv('Name,Team,Role\nŁukasz,李明 Racing,Captain\nDev Rao,Pit Crew,Marshal'),
+  getNewId: () => uniqueId('imported-'),
+});
 
 test.each([
   ['an entrant whose participant was deleted', [finishRelay, deleteWinner]],
@@ -61,6 +72,7 @@ test.each([
     'a live event with one entrant',
     [removeEntrant({ eventId: 'relay', entrantId: 'relay:nova-racing' })],
   ],
+  ['an imported roster', [importRoster]],
   ['a cancelled draft with an empty pointsScheme', [cancelEvent({ eventId: 'draft' })]],
 ])('the round trip keeps %s', async (description, thunks) => {
   const app = await createTestStore({ collections: buildCompleteCollections() });
@@ -69,4 +81,11 @@ test.each([
   }
 
   await expectLosslessRoundTrip(app);
+});
+
+test('the round trip keeps the sample data', async () => {
+  const services = await createFakeServices();
+  await loadSampleData(services);
+
+  await expectLosslessRoundTrip({ store: await loadStore(services), services });
 });

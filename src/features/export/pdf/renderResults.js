@@ -9,15 +9,12 @@ import {
   getAppliedPenaltyMs,
   RANKING_METHODS,
 } from '../../../domain/standingLabels';
-import { hasManualOrder, isRanked } from '../../../domain/standings';
+import { hasManualOrder } from '../../../domain/standings';
 import { formatInteger, formatNameList } from '../../../domain/text';
 import { formatTags, listMarks } from '../../results/resultLabels';
+import { hasFastestLap } from '../../results/table/columns';
 import { html } from './html';
 import { renderColorBar, renderSection, renderTable } from './reportParts';
-
-function hasFastestLap(row, fastestLapMs) {
-  return fastestLapMs !== null && row.bestLapMs === fastestLapMs && isRanked(row);
-}
 
 function renderPosition({ position, medal }) {
   return medal
@@ -45,7 +42,7 @@ function listValueColumns({ event: { rankingMethod }, rows, fastestLapMs }) {
   const score = createColumn('Score', row => formatScore(row.totalScore));
   const gap = createColumn('Gap', row => row !== rows[0] && formatGap(row, rows[0], rankingMethod));
   const bestLap = createColumn('Best lap', row =>
-    hasFastestLap(row, fastestLapMs)
+    hasFastestLap(row, { fastestLapMs })
       ? html`<b class="best-lap fastestLap">${formatDuration(row.bestLapMs)}</b>`
       : formatOptionalDuration(row.bestLapMs),
   );
@@ -58,7 +55,9 @@ function listValueColumns({ event: { rankingMethod }, rows, fastestLapMs }) {
 }
 
 function listFootnotes({ event, rows, fastestLapMs }) {
-  const fastestNames = rows.filter(row => hasFastestLap(row, fastestLapMs)).map(row => row.name);
+  const fastestNames = rows
+    .filter(row => hasFastestLap(row, { fastestLapMs }))
+    .map(row => row.name);
   const statuses = [...new Set(rows.map(row => FINISH_STATUSES[row.finishStatus]))];
   return [
     fastestLapMs !== null &&
