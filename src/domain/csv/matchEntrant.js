@@ -1,17 +1,7 @@
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import { toNameKey, toSearchKey } from '../text';
+import { createLookup, filterByGamerTag } from './createLookup';
 import { quoteValue } from './readSheet';
-
-/** Returns `findRecords(text)`: the records whose `field` has the same `toKey` value as `text`. */
-export function createLookup(records, field, toKey = toNameKey) {
-  const recordsByKey = new Map(Object.entries(groupBy(records, record => toKey(record[field]))));
-  return text => recordsByKey.get(toKey(text)) ?? [];
-}
-
-export function filterByGamerTag(records, gamerTag) {
-  return records.filter(record => toNameKey(record.gamerTag) === toNameKey(gamerTag));
-}
 
 // An entrant without a gamer tag matches any tag, and one with a different tag never does.
 function narrowByGamerTag(namesakes, gamerTag) {

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { MEMBER_ROLE_ID, PLAYER_ROLE_ID } from '../catalog';
 import { toNameKey } from '../text';
-import { createLookup, filterByGamerTag } from './matchEntrant';
+import { createLookup, filterByGamerTag } from './createLookup';
 import { quoteValue } from './readSheet';
 
 function getIdentityKey({ displayName, gamerTag }) {

@@ -109,7 +109,7 @@ export function planLapImport(eventData, sheet, defaultRound) {
   };
 }
 
-export function assertAcceptsLapTimes(event) {
+function assertAcceptsLapTimes(event) {
   if (!usesLaps(event)) {
     throw new RuleError('This event is ranked by score, so it has no lap times');
   }

@@ -12,6 +12,7 @@ const INVISIBLE_CHARACTER_PATTERN = /[\0\uFEFF\u200B\u200E\u200F]/g;
 // The lines around a table that was copied from a chat's code block.
 const CODE_FENCE_PATTERN = /^```\w*$/gm;
 const HEADER_SEARCH_LINE_COUNT = 50;
+const HEADER_SEARCH_LENGTH = 30_000;
 const MAX_QUOTED_LENGTH = 60;
 
 /** Quotes a sheet's value for a message, shortening a long one. */
@@ -47,7 +48,10 @@ function isHeader(row, rowIndex) {
 
 /** Returns the delimiter and header row that name the most columns. `header` can be null. */
 function detectLayout(text, delimiters, findColumns) {
-  const sampleText = text.split('\n', HEADER_SEARCH_LINE_COUNT).join('\n');
+  const sampleText = text
+    .slice(0, HEADER_SEARCH_LENGTH)
+    .split('\n', HEADER_SEARCH_LINE_COUNT)
+    .join('\n');
   const countSplitRows = ({ rows }) => rows.filter(row => row.cells.length > 1).length;
   const samples = delimiters
     .map(delimiter => ({ delimiter, rows: splitRows(sampleText, delimiter) }))

@@ -18,6 +18,15 @@ function describeCell({ lapTime, lineNumber }) {
   return `Round ${lapTime.round}, lap ${lapTime.lap} · line ${lineNumber}`;
 }
 
+function describeLaps(lapTimes) {
+  const laps = lapTimes.map(({ lap }) => lap);
+  const lapsText =
+    laps.length === 1
+      ? `lap ${laps[0]}`
+      : `laps ${Math.min(...laps)}–${Math.max(...laps)} · ${formatCount(laps.length, 'time')}`;
+  return `Round ${lapTimes[0].round}, ${lapsText}`;
+}
+
 function EntrantTimesRow({ entrant, leading, caption, children }) {
   const { name, gamerTag, color, tag, teamId } = entrant;
   return (
@@ -38,13 +47,10 @@ function EntrantTimesRow({ entrant, leading, caption, children }) {
 
 /** `item` is the plan's items of one entrant in one round. */
 export function LapGroupRow({ item: items }) {
-  const [{ entrant, lapTime: firstLapTime }] = items;
+  const [{ entrant }] = items;
   const hiddenCount = items.length - MAX_LISTED_TIMES;
   return (
-    <EntrantTimesRow
-      entrant={entrant}
-      caption={`Round ${firstLapTime.round} · ${formatCount(items.length, 'lap')}`}
-    >
+    <EntrantTimesRow entrant={entrant} caption={describeLaps(items.map(item => item.lapTime))}>
       {items.slice(0, MAX_LISTED_TIMES).map(({ lapTime }, index) => (
         <Chip key={index} label={formatMarkedTime(lapTime)} />
       ))}
