@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { toNameKey, toSearchKey } from '../text';
+import { toSearchKey } from '../text';
 import { createLookup, filterByGamerTag } from './createLookup';
 import { quoteValue } from './readSheet';
 

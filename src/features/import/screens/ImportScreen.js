@@ -8,6 +8,14 @@ import { IMPORT_KINDS } from '../importKinds';
 export function ImportScreen({ navigation, route }) {
   const { eventId, kind } = route.params;
   const event = useSelector(state => selectEvent(state, eventId));
+
+  function handleImported() {
+    // The screen can be closed while a long import is still being written.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -16,7 +24,7 @@ export function ImportScreen({ navigation, route }) {
         subtitle={event?.name}
         onBack={navigation.goBack}
       />
-      {event && <ImportSteps event={event} kind={kind} onImported={navigation.goBack} />}
+      {event && <ImportSteps event={event} kind={kind} onImported={handleImported} />}
     </Screen>
   );
 }
