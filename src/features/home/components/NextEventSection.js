@@ -5,12 +5,15 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyStateContent } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
+import { isBeforeStart } from '../../../domain/event';
 import { spacing } from '../../../theme/tokens';
 import { EventCard } from '../../events/components/EventCard';
 
-/** The next event to start, or an empty state without `event`. */
-export function NextEventSection({ event }) {
+/** The next event to start. A live event can still be upcoming, but it has its own card. */
+export function NextEventSection({ upcomingEvents }) {
   const navigation = useNavigation();
+  const nextEvent = upcomingEvents.find(isBeforeStart);
+  const hasUpcomingEvents = upcomingEvents.length > 0;
   return (
     <>
       <Row style={styles.header}>
@@ -21,17 +24,19 @@ export function NextEventSection({ event }) {
           isCompact
           variant="text"
           label="All events"
-          onPress={() => navigation.navigate('Events', { segment: event ? 'upcoming' : 'past' })}
+          onPress={() =>
+            navigation.navigate('Events', { segment: hasUpcomingEvents ? 'upcoming' : 'past' })
+          }
         />
       </Row>
-      {event ? (
-        <EventCard event={event} />
+      {nextEvent ? (
+        <EventCard event={nextEvent} />
       ) : (
         <Card>
           <EmptyStateContent
             icon="calendar-blank-outline"
-            title="Nothing coming up"
-            message="Plan a new event, or duplicate a past one to keep its roster."
+            title={hasUpcomingEvents ? 'Nothing else coming up' : 'Nothing coming up'}
+            message="Plan a new event, or duplicate one to keep its roster."
           />
         </Card>
       )}

@@ -8,7 +8,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { Logo } from '../../../components/Logo';
-import { isBeforeStart } from '../../../domain/event';
 import { listSegmentEvents } from '../../../domain/eventList';
 import { spacing } from '../../../theme/tokens';
 import { selectLiveEvents } from '../../events/eventSelectors';
@@ -63,7 +62,7 @@ export function HomeScreen({ navigation }) {
           </Card>
         ) : (
           <>
-            <NextEventSection event={upcomingEvents.find(isBeforeStart)} />
+            <NextEventSection upcomingEvents={upcomingEvents} />
             {newEventButton}
           </>
         )}

@@ -64,6 +64,13 @@ test('the live card loads the lap times and shows the round and gap', async () =
   expect(screen.getByText('Round 1 of 3')).toBeOnTheScreen();
 });
 
+test('an event started ahead of startsAt is not repeated under Next up', async () => {
+  await renderApp({ collections: LIVE_COLLECTIONS });
+
+  expect(screen.getAllByText('Friday Kart Cup')).toHaveLength(1);
+  expect(screen.getByText('Nothing else coming up')).toBeOnTheScreen();
+});
+
 test('Resume opens Live Control', async () => {
   const { user } = await renderApp({ collections: LIVE_COLLECTIONS });
 
