@@ -2,7 +2,7 @@ import { usesLaps } from '../../../domain/event';
 import { formatDuration } from '../../../domain/lapTime';
 import { formatCount } from '../../../domain/text';
 import {
-  formatEntrantNames,
+  formatEntrantGroup,
   formatRankingMethod,
   RANKING_VALUE_NOUNS,
 } from '../positions/positionLabels';
@@ -14,7 +14,7 @@ function createTieCheck(group, fixes) {
     key: `tie:${group[0].id}`,
     icon: 'equal-box',
     tone: 'error',
-    title: `${formatEntrantNames(group)} are tied`,
+    title: `${formatEntrantGroup(group)} are tied`,
     subtitle: `Decide who takes P${group[0].position}`,
     actionLabel: 'Resolve',
     onPress: fixes.openPositions,
@@ -25,7 +25,7 @@ function createUnrecordedCheck({ unrecorded, hasRecordedValues }, event, fixes) 
   const noun = RANKING_VALUE_NOUNS[event.rankingMethod];
   const isGroup = unrecorded.length > 1;
   const title = hasRecordedValues
-    ? `${formatEntrantNames(unrecorded)} ${isGroup ? 'have' : 'has'} no ${noun}`
+    ? `${formatEntrantGroup(unrecorded)} ${isGroup ? 'have' : 'has'} no ${noun}`
     : `No ${noun} recorded`;
   return {
     key: 'unrecorded',

@@ -1,19 +1,24 @@
 import { useDispatch } from 'react-redux';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
+import { formatNameList } from '../../../domain/text';
 import { keepTieOrder } from '../positions/positionThunks';
 import { markDidNotStart } from './finishThunks';
 
 const KEEP_ACTION = { label: 'Keep this order', value: 'keep', variant: 'secondary' };
 
-const SOME_UNRECORDED_DIALOG = {
-  message:
-    'In this order they can still earn points and a medal. Marked as did not start, they rank last and earn neither.',
-  actions: [{ label: 'Mark as did not start', value: 'dns' }, KEEP_ACTION],
-};
-const ALL_UNRECORDED_DIALOG = {
-  message: 'Drag everyone into their finishing order, or award the medals in the order shown.',
-  actions: [{ label: 'Order by hand', value: 'reorder' }, KEEP_ACTION],
-};
+function createDialogContent({ unrecorded, hasRecordedValues }) {
+  if (!hasRecordedValues) {
+    return {
+      message: 'Drag everyone into their finishing order, or award the medals in the order shown.',
+      actions: [{ label: 'Order by hand', value: 'reorder' }, KEEP_ACTION],
+    };
+  }
+  const nameList = formatNameList(unrecorded.map(({ name, position }) => `${name} (P${position})`));
+  return {
+    message: `${nameList} can still earn points and a medal. Marked as did not start, they rank last and earn neither.`,
+    actions: [{ label: 'Mark as did not start', value: 'dns' }, KEEP_ACTION],
+  };
+}
 
 /** Returns a function that asks, under `title`, what to do with the review's unrecorded entrants. */
 export function useUnrecordedDecision({ eventId, review, onOpenPositions }) {
@@ -21,8 +26,8 @@ export function useUnrecordedDecision({ eventId, review, onOpenPositions }) {
   const { chooseAction } = useDialogs();
 
   return async function decideUnrecorded(title) {
-    const dialog = review.hasRecordedValues ? SOME_UNRECORDED_DIALOG : ALL_UNRECORDED_DIALOG;
-    const choice = await chooseAction({ icon: 'account-question-outline', title, ...dialog });
+    const content = createDialogContent(review);
+    const choice = await chooseAction({ icon: 'account-question-outline', title, ...content });
     const payload = { eventId, entrantIds: review.unrecorded.map(standing => standing.id) };
     if (choice === 'keep') {
       await dispatch(keepTieOrder(payload));

@@ -69,27 +69,28 @@ export const PositionRow = memo(function PositionRow({
           <PositionBadge position={standing.position} medal={medal} />
           <ColorBar color={standing.color} />
           <Fill>
+            <EntrantName entrant={standing} />
+            <AppText variant="caption" color="textMuted" isTabular numberOfLines={1}>
+              {summary}
+            </AppText>
+          </Fill>
+          <View style={styles.trailing}>
             <Row gap={spacing.xs}>
-              <EntrantName entrant={standing} style={styles.leadingText} />
               {marks.map(({ label, tone }) => (
                 <Chip key={label} label={label} tone={tone} />
               ))}
             </Row>
-            <Row gap={spacing.xs}>
+            {gapText !== '' && (
               <AppText
-                variant="caption"
+                variant={marks.length > 0 ? 'caption' : 'body'}
+                weight="medium"
                 color="textMuted"
                 isTabular
-                numberOfLines={1}
-                style={styles.leadingText}
               >
-                {summary}
-              </AppText>
-              <AppText variant="caption" weight="medium" color="textMuted" isTabular>
                 {gapText}
               </AppText>
-            </Row>
-          </Fill>
+            )}
+          </View>
         </Touchable>
         {isDraggable && <DragHandle onDragStart={onDragStart} />}
       </View>
@@ -122,5 +123,5 @@ const useStyles = createStylesHook(({ colors, shadow }) => ({
     borderRadius: radii.button,
   },
   contentWithoutHandle: { paddingRight: spacing.md },
-  leadingText: { flex: 1 },
+  trailing: { alignItems: 'flex-end' },
 }));

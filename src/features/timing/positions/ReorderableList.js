@@ -4,6 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../services/ServicesContext';
 import { GUTTER, spacing, TOUCH_TARGET } from '../../../theme/tokens';
+import { waitForPaint } from '../../../utils/waitForPaint';
 
 // The library reports a drop only after this spring has settled.
 const SPRING_CONFIG = { stiffness: 900, damping: 28, mass: 0.25, overshootClamping: true };
@@ -43,7 +44,8 @@ export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
   async function handleDragEnd({ data, from, to }) {
     if (from !== to) {
       setDroppedIds(data);
-      await onMove(data[to], to);
+      // The library resets its row offsets only on a new layout, so even a refused drop is rendered.
+      await Promise.all([onMove(data[to], to), waitForPaint()]);
       setDroppedIds(null);
     }
   }

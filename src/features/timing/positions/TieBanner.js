@@ -3,20 +3,24 @@ import { useDispatch } from 'react-redux';
 import { Banner } from '../../../components/Banner';
 import { useExclusiveHandler } from '../../../components/useExclusiveHandler';
 import { GUTTER, spacing } from '../../../theme/tokens';
-import { formatEntrantNames } from './positionLabels';
+import { formatEntrantGroup } from './positionLabels';
 import { keepTieOrder } from './positionThunks';
 
-/** Names the first of `ties`. Its action settles all of them in the order shown. */
+/** Announces `ties`. Its action settles all of them in the order shown. */
 export function TieBanner({ eventId, ties }) {
   const dispatch = useDispatch();
-  const names = formatEntrantNames(ties[0]);
+  const [firstTie] = ties;
+  const message =
+    ties.length === 1
+      ? `${formatEntrantGroup(firstTie)} are tied`
+      : `${ties.length} ties, the first for P${firstTie[0].position}`;
   const handleKeepPress = useExclusiveHandler(() =>
     dispatch(keepTieOrder({ eventId, entrantIds: ties.flat().map(standing => standing.id) })),
   );
   return (
     <Banner
       icon="equal-box"
-      message={ties.length === 1 ? `${names} are tied` : `${ties.length} ties, first ${names}`}
+      message={message}
       actionLabel="Keep this order"
       onActionPress={handleKeepPress}
       style={styles.banner}

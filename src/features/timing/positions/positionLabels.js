@@ -9,6 +9,8 @@ import {
 import { hasRankingValue } from '../../../domain/standings';
 import { formatCount, formatNameList } from '../../../domain/text';
 
+const MAX_NAME_LIST_LENGTH = 32;
+
 /** What an entrant with nothing recorded lacks, by ranking method. */
 export const RANKING_VALUE_NOUNS = {
   totalTime: 'times',
@@ -21,8 +23,12 @@ export function formatRankingMethod(rankingMethod) {
   return RANKING_METHODS[rankingMethod].label.toLowerCase();
 }
 
-export function formatEntrantNames(entrants) {
-  return formatNameList(entrants.map(entrant => entrant.name));
+/** Formats "Ines and Lena", or "3 entrants" where the names would crowd out the sentence. */
+export function formatEntrantGroup(entrants) {
+  const nameList = formatNameList(entrants.map(entrant => entrant.name));
+  return nameList.length > MAX_NAME_LIST_LENGTH
+    ? formatCount(entrants.length, 'entrant')
+    : nameList;
 }
 
 /** Formats what an entrant is ranked by: "15 laps · 16:51.482", "Best 01:06.204", "Score 43". */

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { formatDuration } from '../../../domain/lapTime';
+import { formatDuration, MS_PER_HOUR } from '../../../domain/lapTime';
 import { useServices } from '../../../services/ServicesContext';
 
 const MS_PER_TENTH = 100;
@@ -31,9 +32,11 @@ function useElapsedMs(startedAt) {
 
 /** The time since `startedAt` in tenths of a second: the only component that renders per tick. */
 export function ElapsedTime({ startedAt, variant }) {
-  const [wholeSeconds, milliseconds] = formatDuration(useElapsedMs(startedAt)).split('.');
+  const elapsedMs = useElapsedMs(startedAt);
+  const [wholeSeconds, milliseconds] = formatDuration(elapsedMs).split('.');
   const isRunning = startedAt !== null;
-  const textProps = { variant, isTabular: true, allowFontScaling: false };
+  const style = variant === 'display' && elapsedMs >= MS_PER_HOUR && styles.withHours;
+  const textProps = { variant, style, isTabular: true, allowFontScaling: false };
   return (
     <AppText
       {...textProps}
@@ -41,7 +44,6 @@ export function ElapsedTime({ startedAt, variant }) {
       testID="fixed-size-clock"
       color={isRunning ? 'text' : 'textMuted'}
       numberOfLines={1}
-      adjustsFontSizeToFit
     >
       {wholeSeconds}
       <AppText {...textProps} color={isRunning ? 'accentText' : 'textMuted'}>
@@ -50,3 +52,7 @@ export function ElapsedTime({ startedAt, variant }) {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  withHours: { fontSize: 44 },
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import {
+  buildEventCollections,
+  buildLapTimes,
+  EVENT_ID,
+  TEST_NOW,
+  toEntrantId,
+} from '../../../../test/builders';
+import { renderApp } from '../../../../test/renderApp';
+import { silenceErrorLog } from '../../../../test/silenceErrorLog';
+
+const RUNNING = { clockStartedAt: TEST_NOW - 67_500, lapStartedAt: TEST_NOW - 67_500 };
+
+const getButton = name => screen.getByRole('button', { name });
+const getTile = name => getButton(new RegExp(`^${name}, P\\d`));
+
+async function renderStopwatch(options) {
+  const app = await renderApp({
+    collections: buildEventCollections({ status: 'live', players: ['Ana', 'Ben'], ...options }),
+    route: { name: 'LiveControl', params: { eventId: EVENT_ID } },
+  });
+  await app.user.press(await screen.findByRole('button', { name: 'Stopwatch' }));
+  return app;
+}
+
+/** Touches a tile, calls `onHold`, and releases. */
+async function tapTile(name, onHold) {
+  const gesture = createGestureController(`stopwatch-tap-${toEntrantId(name)}`);
+  await act(async () => {
+    gesture.begin();
+    onHold?.();
+    gesture.activate();
+    gesture.end();
+  });
+}
+
+describe('StopwatchView', () => {
+  test('records the instant of touch-down, not of release', async () => {
+    const { services } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    await tapTile('Ana', () => services.clock.advanceTime(300));
+    expect(getTile('Ana')).toHaveAccessibleName(/last lap 01:07\.500/);
+  });
+
+  test('records a lap for the activate accessibility action', async () => {
+    await renderStopwatch({ timing: { Ana: RUNNING } });
+    await act(async () =>
+      fireEvent(getTile('Ana'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } }),
+    );
+    expect(getTile('Ana')).toHaveAccessibleName(/1 of 3 laps/);
+  });
+
+  test('triggers different haptics for a recorded and an ignored tap', async () => {
+    const { services } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    await tapTile('Ana');
+    await tapTile('Ana');
+    expect(services.haptics.triggerHaptic.mock.calls).toEqual([['success'], ['error']]);
+  });
+
+  test('reports a double tap on the final lap instead of opening the entrant sheet', async () => {
+    await renderStopwatch({ laps: 1, timing: { Ana: RUNNING } });
+    await tapTile('Ana');
+    await tapTile('Ana');
+    expect(screen.getByText('Double tap ignored for Ana')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Ana' })).toBeNull();
+  });
+
+  test('opens the entrant sheet from a full tile', async () => {
+    await renderStopwatch({ laps: 1, timing: { Ana: { lapTimes: buildLapTimes([67_500]) } } });
+    await tapTile('Ana');
+    expect(screen.getByRole('heading', { name: 'Ana' })).toBeOnTheScreen();
+  });
+
+  test('keeps the laps running when the Stop clock dialog is cancelled', async () => {
+    const { user } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    await user.press(getButton('Stop clock'));
+    await user.press(getButton('Keep running'));
+    expect(getTile('Ana')).toHaveAccessibleName(/running/);
+  });
+
+  test('retries a failed Start all with the instant of the first press', async () => {
+    silenceErrorLog();
+    const { user, services } = await renderStopwatch();
+    services.database.injectFailure(1);
+    await user.press(getButton('Start all'));
+    services.clock.advanceTime(5000);
+    await user.press(getButton('Retry'));
+    expect(screen.getByRole('timer')).toHaveTextContent('00:05.0');
+  });
+});
