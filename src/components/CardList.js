@@ -2,18 +2,36 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../theme/tokens';
 import { CardSegment } from './CardSegment';
+import { useScrollReset } from './useScrollReset';
 
 // FlashList would otherwise scroll to follow a visible row when the list is filtered or reordered.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** A virtualized list drawn as one card. `header` scrolls with it; `emptyState` replaces the card. */
-export function CardList({ items, getKey, renderRow, header, emptyState, contentStyle }) {
+/**
+ * A virtualized list drawn as one card. `header` scrolls with it, `emptyState` replaces the card,
+ * and a change of `scrollResetKey` scrolls to the top.
+ */
+export function CardList({
+  items,
+  getKey,
+  renderRow,
+  header,
+  emptyState,
+  scrollResetKey,
+  contentStyle,
+}) {
+  const listRef = useScrollReset(scrollResetKey);
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+        <CardSegment
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+          style={index === 0 && styles.firstSegment}
+        >
           {renderRow(item)}
         </CardSegment>
       )}
@@ -27,6 +45,8 @@ export function CardList({ items, getKey, renderRow, header, emptyState, content
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  content: { paddingHorizontal: GUTTER, paddingTop: 1, paddingBottom: GUTTER },
+  // FlashList ignores a 1-point height change, so the top border must not add to a row's height.
+  firstSegment: { marginTop: -1 },
   header: { gap: spacing.md, paddingVertical: spacing.md },
 });

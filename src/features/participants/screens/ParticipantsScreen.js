@@ -64,6 +64,7 @@ export function ParticipantsScreen({ navigation }) {
       <Fill style={{ marginBottom: insets.bottom }}>
         <CardList
           items={matches}
+          scrollResetKey={query}
           getKey={getParticipantId}
           renderRow={participant => (
             <ParticipantRow

@@ -42,6 +42,7 @@ export function CandidateList({ event, query, header, onAddPress }) {
     <>
       <CardList
         items={candidates}
+        scrollResetKey={query}
         getKey={getParticipantId}
         renderRow={renderRow}
         header={header}

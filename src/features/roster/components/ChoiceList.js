@@ -52,6 +52,7 @@ export function ChoiceList({ choices, selectedIds, onPress, searchLabel, role = 
       <View style={[styles.frame, { height }]}>
         <CardList
           items={matches}
+          scrollResetKey={query}
           getKey={getChoiceKey}
           renderRow={renderRow}
           contentStyle={styles.content}

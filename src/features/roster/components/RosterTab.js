@@ -77,6 +77,7 @@ export function RosterTab({ eventId }) {
     <Fill>
       <CardList
         items={matches}
+        scrollResetKey={query}
         getKey={getEntryId}
         renderRow={entry => (
           <RosterRow

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChoiceChip } from '../../../components/ChoiceChip';
 import { selectTeam } from '../../teams/teamsSlice';
@@ -10,7 +11,7 @@ export function TeamSelect({ eventId, teamId, onChange }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = team?.name ?? 'No team';
   return (
-    <>
+    <View style={styles.frame}>
       <ChoiceChip
         role="button"
         label={label}
@@ -28,6 +29,11 @@ export function TeamSelect({ eventId, teamId, onChange }) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long team name is truncated so that the chips beside it stay in view.
+  frame: { maxWidth: 180 },
+});

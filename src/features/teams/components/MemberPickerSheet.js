@@ -101,9 +101,8 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
           message="Type a name above to add your first member."
         />
       ) : (
-        // The key returns the list to its top for each query.
         <CardList
-          key={query}
+          scrollResetKey={query}
           items={candidates}
           getKey={participant => participant.id}
           header={newNameRow}
