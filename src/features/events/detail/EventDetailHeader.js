@@ -39,7 +39,9 @@ export function EventDetailHeader({ event }) {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const statusLabels = (
     <View style={isCompact ? styles.compactStatus : styles.status}>
-      <EventStatusChip status={event.status} />
+      <View>
+        <EventStatusChip status={event.status} />
+      </View>
       <AppText variant="label" color="onCover" numberOfLines={1} style={styles.category}>
         {categoryModeLabel}
       </AppText>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { buildEventCollections, buildLapTimes, EVENT_ID } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
 
@@ -17,6 +18,10 @@ async function pressButtons(user, ...names) {
   for (const name of names) {
     await user.press(await findButton(name));
   }
+}
+
+async function emitKeyboardEvent(type) {
+  await act(async () => DeviceEventEmitter.emit(type, { endCoordinates: { height: 300 } }));
 }
 
 test('Start is disabled with the reason in a draft', async () => {
@@ -97,4 +102,22 @@ test('closing the editor of a duplicate shows the copy', async () => {
   await pressButtons(user, 'Duplicate event', 'Close');
 
   expect(await screen.findByRole('heading', { name: 'Friday Kart Cup (copy)' })).toBeOnTheScreen();
+});
+
+test('the header is hidden while the keyboard is open', async () => {
+  await renderDetail();
+
+  await emitKeyboardEvent('keyboardDidShow');
+
+  expect(screen.queryByRole('heading', { name: 'Friday Kart Cup' })).not.toBeOnTheScreen();
+  expect(screen.getByText('Mika')).toBeOnTheScreen();
+});
+
+test('the header returns when the keyboard closes', async () => {
+  await renderDetail();
+  await emitKeyboardEvent('keyboardDidShow');
+
+  await emitKeyboardEvent('keyboardDidHide');
+
+  expect(screen.getByRole('heading', { name: 'Friday Kart Cup' })).toBeOnTheScreen();
 });
