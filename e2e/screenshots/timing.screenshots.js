@@ -1,13 +1,7 @@
-import {
-  buildEventCollections,
-  buildLapTimes,
-  buildScores,
-  SCORE_EVENT_DETAILS,
-} from '../../test/builders';
-import { dismissToast, getField, openApp, tapButton, tapDialogButton } from '../support/app';
-import { resumeEvent } from '../support/events';
+import { buildLapTimes, buildScores, SCORE_EVENT_DETAILS } from '../../test/builders';
+import { dismissToast, getField, tapButton, tapDialogButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { closeSheet, getCell, getEntrantCell, tapDigits } from '../support/timing';
+import { closeSheet, getCell, getEntrantCell, openLiveControl, tapDigits } from '../support/timing';
 import { captureScreen } from './captureScreen';
 
 const RACE_TIMING = {
@@ -26,23 +20,13 @@ const RACE_TIMING = {
 };
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen III';
 
-async function openLiveControl(page, timing, eventFields) {
+async function openRace(page, timing, eventFields) {
   const players = Object.keys(timing);
-  await openApp(page, {
-    collections: buildEventCollections({
-      status: 'live',
-      rounds: 3,
-      laps: 5,
-      players,
-      timing,
-      ...eventFields,
-    }),
-  });
-  await resumeEvent(page);
+  await openLiveControl(page, { rounds: 3, laps: 5, players, timing, ...eventFields });
 }
 
 test('lap grid and time entry', async ({ page }) => {
-  await openLiveControl(page, RACE_TIMING);
+  await openRace(page, RACE_TIMING);
   await captureScreen(page, 'timing-grid');
   await getCell(page, 'Ines Duarte', { lap: 2 }).tap();
   await tapDigits(page, '109410');
@@ -56,7 +40,7 @@ test('lap grid and time entry', async ({ page }) => {
 });
 
 test('corrections, entrant sheet and search', async ({ page }) => {
-  await openLiveControl(page, RACE_TIMING);
+  await openRace(page, RACE_TIMING);
   await getCell(page, 'Dev Rao', { lap: 1 }).tap();
   await captureScreen(page, 'timing-entry-filled');
   await closeSheet(page);
@@ -80,7 +64,7 @@ test('scores', async ({ page }) => {
     'Zoë Laurent': {},
     'Sam Okoro': {},
   };
-  await openLiveControl(page, timing, { ...SCORE_EVENT_DETAILS, rounds: 2 });
+  await openRace(page, timing, { ...SCORE_EVENT_DETAILS, rounds: 2 });
   await captureScreen(page, 'timing-scores');
   await getCell(page, 'Dev Rao', {}).tap();
   await captureScreen(page, 'timing-score-entry');
@@ -96,7 +80,7 @@ test('longest names', async ({ page }) => {
     [LONG_NAME]: { lapTimes: buildLapTimes([3_723_004, 3_512_345]), penaltyMs: 12_500 },
     Bo: {},
   };
-  await openLiveControl(page, timing, {
+  await openRace(page, timing, {
     name: 'International Midwinter Endurance Karting Championship Final',
   });
   await captureScreen(page, 'timing-long-grid');

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
-import { getButton, tapButton } from './app';
+import { buildEventCollections } from '../../test/builders';
+import { getButton, openApp, tapButton } from './app';
+import { resumeEvent } from './events';
 
 export function getSheet(page) {
   return page.getByRole('dialog');
@@ -56,4 +58,10 @@ export async function setEntrantStatus(page, name, statusCode) {
   await getEntrantCell(page, name).tap();
   await tapButton(getSheet(page), statusCode);
   await closeSheet(page);
+}
+
+/** Opens Live Control for a live event built from the options of buildEventCollections. */
+export async function openLiveControl(page, eventOptions) {
+  await openApp(page, { collections: buildEventCollections({ status: 'live', ...eventOptions }) });
+  await resumeEvent(page);
 }

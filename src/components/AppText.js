@@ -31,7 +31,9 @@ export function AppText({
 }
 
 const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, color => ({ color })));
-const variantStyles = StyleSheet.create(typography);
+const variantStyles = StyleSheet.create(
+  mapValues(typography, style => ({ ...style, includeFontPadding: false })),
+);
 const weightStyles = StyleSheet.create(mapValues(fonts, fontFamily => ({ fontFamily })));
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -19,14 +19,14 @@ export function Gradient({
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Svg width="100%" height="100%">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" {...END_POINTS[direction]}>
             <Stop offset="0" stopColor={from} stopOpacity={fromOpacity} />
             <Stop offset="1" stopColor={to} stopOpacity={toOpacity} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

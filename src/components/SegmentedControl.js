@@ -67,6 +67,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomRightRadius: SEGMENT_RADIUS,
     overflow: 'hidden',
   },
-  content: { height: 26, marginHorizontal: -16 },
+  content: { minWidth: 32, height: 26, justifyContent: 'center', marginHorizontal: -16 },
   disabled: { opacity: 0.5 },
 }));

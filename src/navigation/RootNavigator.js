@@ -21,6 +21,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which a sliding stopwatch tap would trigger.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator({ initialState }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -31,7 +34,7 @@ export function RootNavigator({ initialState }) {
       documentTitle={{ enabled: false }}
     >
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />

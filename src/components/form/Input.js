@@ -6,6 +6,7 @@ import { fonts, MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 export function Input({ style, ...inputProps }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const hasFixedRows = inputProps.rows !== undefined;
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}
@@ -13,7 +14,14 @@ export function Input({ style, ...inputProps }) {
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, inputProps.multiline && styles.multiline, style]}
+      // iOS keeps a multiline input above the keyboard only if it grows instead of scrolling.
+      scrollEnabled={hasFixedRows}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multiline,
+        hasFixedRows && styles.fixedRows,
+        style,
+      ]}
       {...inputProps}
     />
   );
@@ -25,15 +33,17 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: 0,
     alignSelf: 'stretch',
     padding: 0,
+    includeFontPadding: false,
     fontFamily: fonts.medium,
     fontSize: 16,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  fixedRows: { maxHeight: 200 },
   multiline: {
     minHeight: 96,
-    maxHeight: 200,
+
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

@@ -86,5 +86,6 @@ export function SelectField({ label, options, value, onChange, error, hint, styl
 
 const useStyles = createStylesHook(({ colors }) => ({
   wheelItem: { fontFamily: fonts.medium, color: colors.text },
-  invisible: { width: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is exactly 0.
+  invisible: { width: '100%', opacity: 0.001 },
 }));

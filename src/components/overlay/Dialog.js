@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
@@ -17,8 +17,10 @@ export function Dialog({
   onChoose,
 }) {
   const styles = useStyles();
+  // A percentage would resolve against the outer of the two views that Paper renders on iOS.
+  const maxHeight = useWindowDimensions().height * 0.85;
   return (
-    <PaperDialog visible onDismiss={() => onChoose(null)} style={styles.dialog}>
+    <PaperDialog visible onDismiss={() => onChoose(null)} style={[styles.dialog, { maxHeight }]}>
       <ScrollView
         role="alertdialog"
         aria-label={title}
@@ -43,7 +45,6 @@ export function Dialog({
 
 const useStyles = createStylesHook(({ colors }) => ({
   dialog: {
-    maxHeight: '90%',
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,

@@ -41,6 +41,7 @@ function SheetPanel({ title, subtitle, accessibilityLabel = title, onClose, chil
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={accessibilityLabel}
       onAccessibilityEscape={dismissSheet}
       style={[styles.layer, { paddingTop: insets.top + MIN_TOP_GAP }]}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { undoLastChange } from '../createTimingThunk';
@@ -13,8 +14,9 @@ export function LiveHeader({ event }) {
   const canUndo = useSelector(state => selectCanUndo(state, eventId));
   const subtitle = (
     <>
+      <Icon name="circle" size={8} color="error" />
       <AppText variant="caption" weight="bold" color="error">
-        {'• LIVE  '}
+        {' LIVE   '}
       </AppText>
       <AppText variant="caption" color="textMuted">
         Round {event.currentRound} of {event.rounds}

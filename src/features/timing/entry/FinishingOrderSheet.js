@@ -116,7 +116,7 @@ export function FinishingOrderSheet({ event, onClose }) {
   return (
     <Sheet
       title="Tap in finishing order"
-      subtitle="Each position scores its points. Tap again to take one back."
+      subtitle="Each position scores its points. Tap again to undo."
       onClose={onClose}
     >
       <FinishingOrderForm event={event} onClose={onClose} />

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { COLUMN_WIDTH, ENTRANT_COLUMN_WIDTH, HEADER_HEIGHT } from './gridMetrics';
@@ -14,14 +14,15 @@ export const GridHeader = memo(function GridHeader({
   scrollX,
 }) {
   const columnName = rankingMethod === 'totalScore' ? 'Round' : 'Lap';
-  const translateX = Animated.subtract((firstColumn - 1) * COLUMN_WIDTH, scrollX);
+  const translateX = useMemo(() => Animated.multiply(scrollX, -1), [scrollX]);
+  const paddingLeft = (firstColumn - 1) * COLUMN_WIDTH;
   return (
     <View style={styles.header}>
       <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.entrantHeading}>
         Entrant · {VALUE_HEADINGS[rankingMethod]}
       </AppText>
       <View style={styles.viewport}>
-        <Animated.View style={[styles.columns, { transform: [{ translateX }] }]}>
+        <Animated.View style={[styles.columns, { paddingLeft, transform: [{ translateX }] }]}>
           {range(firstColumn, lastColumn + 1).map(column => (
             <AppText
               key={column}

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { SearchField } from '../../../components/form/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { usesLaps } from '../../../domain/event';
 import { GUTTER } from '../../../theme/tokens';
+import { EntrantSearch } from '../components/EntrantSearch';
 import { FinishingOrderSheet } from '../entry/FinishingOrderSheet';
 import { RoundChips } from './RoundChips';
 
@@ -21,29 +21,14 @@ export const GridToolbar = memo(function GridToolbar({
   const [isSearching, setIsSearching] = useState(false);
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
 
-  function handleCloseSearchPress() {
-    setIsSearching(false);
-    onQueryChange('');
-  }
-
   return (
     <Row gap={6} style={styles.toolbar}>
       {isSearching ? (
-        <>
-          <SearchField
-            label="Search entrants"
-            value={query}
-            onChange={onQueryChange}
-            autoFocus
-            style={styles.search}
-          />
-          <IconButton
-            variant="round"
-            icon="close"
-            label="Close search"
-            onPress={handleCloseSearchPress}
-          />
-        </>
+        <EntrantSearch
+          query={query}
+          onQueryChange={onQueryChange}
+          onClose={() => setIsSearching(false)}
+        />
       ) : (
         <>
           {usesLaps(event) ? (
@@ -91,5 +76,4 @@ export const GridToolbar = memo(function GridToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { minHeight: 56, paddingHorizontal: GUTTER, paddingBottom: 10 },
-  search: { flex: 1 },
 });

@@ -1,9 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { Fill } from '../../../components/Fill';
 import { usesLaps } from '../../../domain/event';
+import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
 import { CellEntrySheet } from '../entry/CellEntrySheet';
 import { GridFooter } from './GridFooter';
 import { selectMatchingEntrantIds, selectSuggestedCell } from './gridSelectors';
@@ -43,13 +42,7 @@ export function GridView({ event, onEntrantPress }) {
         onQueryChange={setQuery}
       />
       {entrantIds.length === 0 ? (
-        <EmptyState
-          icon="magnify"
-          title="No entrant matches"
-          message="Check the spelling, or search for their gamer tag."
-        >
-          <Button label="Show everyone" variant="secondary" onPress={() => setQuery('')} />
-        </EmptyState>
+        <NoMatchingEntrants onClearSearch={() => setQuery('')} />
       ) : (
         <>
           <ValueGrid
