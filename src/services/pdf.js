@@ -9,8 +9,9 @@ const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 // iOS takes its margins from `padding`, in points, not from @page, and defaults to a cream page.
 const IOS_PAGE_OPTIONS = { padding: 36, bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
 
-// iOS never settles when its web view fails to load. Android has its own 30 s timeout.
-const CONVERSION_TIMEOUT_MS = 60_000;
+// iOS never settles when its web view fails to load. Android's own 180 s timeout must fire first,
+// because it also resets the converter.
+const CONVERSION_TIMEOUT_MS = 185_000;
 
 // During a conversion, Android rejects a second one and iOS abandons the first.
 const conversionMutex = new Mutex();
