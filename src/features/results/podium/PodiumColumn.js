@@ -53,10 +53,8 @@ export function PodiumColumn({ row, isTeam, isRising }) {
   );
 }
 
-const TOP_CORNERS = { borderTopLeftRadius: radii.field, borderTopRightRadius: radii.field };
-
 const styles = StyleSheet.create({
   column: { width: '31%', gap: spacing.xs },
-  step: { ...TOP_CORNERS, alignItems: 'center', paddingTop: 6, overflow: 'hidden' },
-  edge: { ...TOP_CORNERS, borderTopWidth: 2 },
+  step: { borderRadius: radii.field, alignItems: 'center', paddingTop: 6, overflow: 'hidden' },
+  edge: { borderRadius: radii.field, borderTopWidth: 2 },
 });

@@ -43,7 +43,7 @@ function formatRowLabel(row, table) {
 export const ResultRow = memo(function ResultRow({ row, table, isLast }) {
   const penaltyReason = formatPenaltyReason(row, table.rankingMethod);
   const renderCell = column => (
-    <ValueCell key={column.title} column={column} cell={column.getCell(row, table)} />
+    <ValueCell key={column.title} column={column} row={row} table={table} />
   );
   return (
     <CardSegment

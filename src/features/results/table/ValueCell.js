@@ -4,14 +4,15 @@ import { ResultText } from '../components/ResultText';
 import { tableStyles } from './tableStyles';
 
 /** One value of a row, in its own column or, for an inline column, as a line under the name. */
-export function ValueCell({ column, cell }) {
+export function ValueCell({ column, row, table }) {
+  const cell = column.getCell(row, table);
   const baseColor = column.isSecondary ? 'textMuted' : 'text';
   const color = cell.isFastestLap ? 'fastestLap' : baseColor;
   const weight = cell.isFastestLap ? 'bold' : 'medium';
   if (column.isInline) {
     return (
       <ResultText variant="caption" weight={weight} color={color} isTabular>
-        {column.title} {cell.text}
+        {column.formatInline(row, cell)}
       </ResultText>
     );
   }

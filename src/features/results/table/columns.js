@@ -16,13 +16,14 @@ export function hasFastestLap(row, { fastestLapMs }) {
 }
 
 // `getCell(row, table)` returns `{ text, detail, isFastestLap }`. A column is omitted when its
-// `field` is null in every row.
+// `field` is null in every row. A secondary column can render as one line, by `formatInline`.
 export const COLUMNS_BY_RANKING_METHOD = {
   totalTime: [
     {
       title: 'Best lap',
       field: 'bestLapMs',
       isSecondary: true,
+      formatInline: (row, { text }) => `Best lap ${text}`,
       getCell: (row, table) => ({
         text: formatOptionalDuration(row.bestLapMs),
         isFastestLap: hasFastestLap(row, table),
@@ -52,6 +53,7 @@ export const COLUMNS_BY_RANKING_METHOD = {
       title: 'Laps',
       field: 'totalMs',
       isSecondary: true,
+      formatInline: (row, { detail }) => `${formatCount(row.lapCount, 'lap')} · ${detail}`,
       getCell: (row, table) => ({
         text: formatInteger(row.lapCount),
         detail: row.lapCount ? formatTotalTime(row, table.rankingMethod) : '',

@@ -70,6 +70,12 @@ describe('createTable cells', () => {
     });
   });
 
+  test('keep the lap count and the total in the inline text under bestLap', () => {
+    const { table, cells } = buildTable([ANA], 'bestLap');
+
+    expect(table.columns[1].formatInline(table.leader, cells[0].Laps)).toBe('2 laps · 02:00.000');
+  });
+
   test('flag the fastest lap', () => {
     const { cells } = buildTable([ANA, BEN], 'totalTime');
 
