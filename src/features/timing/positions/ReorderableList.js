@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Icon } from '../../../components/Icon';
 import { useServices } from '../../../services/ServicesContext';
@@ -11,18 +11,26 @@ const SPRING_CONFIG = { stiffness: 900, damping: 28, mass: 0.25, overshootClampi
 // Limiting the pan gesture to the handles' column leaves every other touch to the scroll view.
 const DRAG_AREA = { right: 0, width: GUTTER + TOUCH_TARGET };
 
-/** Hidden from screen readers, which cannot drag: a row must offer another way to move. */
+// The index remounts each moved row, which would otherwise keep its drag offset for one frame.
+function getRowKey(id, index) {
+  return `${index}:${id}`;
+}
+
+/**
+ * Starts the drag at touch-down, before the list's pan gesture can cancel the responder.
+ * It is hidden from screen readers, which cannot drag, so a row must offer another way to move.
+ */
 export function DragHandle({ onDragStart }) {
   return (
-    <Pressable
+    <View
       testID="drag-handle"
       aria-hidden
-      tabIndex={-1}
-      onPressIn={onDragStart}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={onDragStart}
       style={styles.handle}
     >
       <Icon name="drag-horizontal-variant" size={22} color="textMuted" />
-    </Pressable>
+    </View>
   );
 }
 
@@ -53,7 +61,7 @@ export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
   return (
     <DraggableFlatList
       data={droppedIds ?? ids}
-      keyExtractor={id => id}
+      keyExtractor={getRowKey}
       renderItem={renderItem}
       getItemLayout={(data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={10}
