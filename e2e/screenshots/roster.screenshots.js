@@ -19,6 +19,7 @@ const WINNER_TIMING = { 'Mika Tanaka': { lapTimes: buildLapTimes([67_500, 66_900
 async function openRoster(page, collections) {
   await openApp(page, { collections });
   await openEvent(page, EVENT_DETAILS.name);
+  await openTab(page, 'Roster');
 }
 
 test('empty roster', async ({ page }) => {

@@ -41,7 +41,7 @@ export function findNamesakes(participants, displayName) {
   return participants.filter(participant => getNameKey(participant) === nameKey);
 }
 
-export function listParticipantTeams(teams, participantId) {
+function listParticipantTeams(teams, participantId) {
   return teams.filter(team => team.members.some(member => member.participantId === participantId));
 }
 

@@ -27,9 +27,8 @@ export const selectRosterEntries = createSelector(
   },
 );
 
-export const selectLinkedTeams = createSelector(
-  [selectTeamIds, selectTeamsById],
-  (teamIds, teamsById) => teamIds.map(teamId => teamsById[teamId]),
+const selectLinkedTeams = createSelector([selectTeamIds, selectTeamsById], (teamIds, teamsById) =>
+  teamIds.map(teamId => teamsById[teamId]),
 );
 
 export const selectUnlinkedTeams = createSelector(

@@ -1,21 +1,18 @@
 import { Avatar } from '../../../components/Avatar';
-import { Chip } from '../../../components/Chip';
+import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { formatCount, formatNameList } from '../../../domain/text';
 
 export function EventTeamRow({ team, playerNames, isFlagged, onPress }) {
+  const playersText = [formatCount(playerNames.length, 'player'), formatNameList(playerNames)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       title={team.name}
-      subtitle={isFlagged ? 'Needs a player to compete' : formatNameList(playerNames)}
+      subtitle={isFlagged ? 'Needs a player to compete' : playersText}
       leading={<Avatar isTeam name={team.name} tag={team.tag} color={team.color} size={48} />}
-      trailing={
-        isFlagged ? (
-          <Chip label="No players" tone="warning" icon="alert-outline" />
-        ) : (
-          <Chip label={formatCount(playerNames.length, 'player')} />
-        )
-      }
+      trailing={isFlagged && <IconTile icon="alert-outline" tone="warning" size={32} />}
       hasChevron
       onPress={onPress}
     />
