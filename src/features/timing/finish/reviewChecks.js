@@ -15,7 +15,7 @@ function createTieCheck(group, fixes) {
     icon: 'equal-box',
     tone: 'error',
     title: `${formatEntrantGroup(group)} are tied`,
-    subtitle: `Decide who takes P${group[0].position}`,
+    subtitle: `Settle the tie for P${group[0].position}`,
     actionLabel: 'Resolve',
     onPress: fixes.openPositions,
   };

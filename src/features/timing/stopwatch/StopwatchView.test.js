@@ -35,7 +35,26 @@ async function tapTile(name, onHold) {
   });
 }
 
+/** Moves the clock on and waits for at least one tick of the display. */
+async function advanceDisplay(clock, durationMs) {
+  clock.advanceTime(durationMs);
+  await act(() => new Promise(resolve => setTimeout(resolve, 150)));
+}
+
 describe('StopwatchView', () => {
+  test('ticks the clock from clockStartedAt', async () => {
+    const { services } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    await advanceDisplay(services.clock, 2000);
+    expect(screen.getByRole('timer')).toHaveTextContent('01:09.5');
+  });
+
+  test('stops ticking while another screen is focused', async () => {
+    const { user, services } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    await user.press(getButton('Screenshot'));
+    await advanceDisplay(services.clock, 2000);
+    expect(screen.getByRole('timer', { includeHiddenElements: true })).toHaveTextContent('01:07.5');
+  });
+
   test('records the instant of touch-down, not of release', async () => {
     const { services } = await renderStopwatch({ timing: { Ana: RUNNING } });
     await tapTile('Ana', () => services.clock.advanceTime(300));

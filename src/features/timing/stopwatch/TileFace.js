@@ -4,6 +4,7 @@ import { ChangeFlash } from '../../../components/ChangeFlash';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
+import { MS_PER_HOUR } from '../../../domain/lapTime';
 import { FINISH_STATUSES } from '../../../domain/standingLabels';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { radii, spacing } from '../../../theme/tokens';
@@ -40,7 +41,7 @@ export function TileFace({ event, standing, timing, isPressed }) {
       </Row>
       <Row gap={spacing.xs} testID="fixed-size-readout">
         <AppText
-          variant="subtitle"
+          variant={lastLap?.ms >= MS_PER_HOUR ? 'body' : 'subtitle'}
           weight={clockState === 'idle' ? 'medium' : 'bold'}
           color={readout.color}
           isTabular
@@ -92,7 +93,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   excluded: { backgroundColor: colors.background },
   pressed: { borderColor: colors.accentText, backgroundColor: colors.accentTint },
   edge: { borderBottomWidth: 4, borderRadius: radii.button - 1 },
-  name: { flex: 1 },
+  name: { flex: 1, fontSize: 15 },
   readout: { flex: 1 },
   invalid: { textDecorationLine: 'line-through' },
 }));
