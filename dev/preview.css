@@ -47,6 +47,12 @@ body {
   user-select: none;
 }
 
+/* On a phone, a screen beneath another keeps its size. Without one, its lists would mount every row. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A browser scrolls on any touch drag unless the touched element opts out. */
 [data-testid='drag-handle'] {
   touch-action: none;

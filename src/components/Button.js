@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
   compact: { minHeight: TOUCH_TARGET },

@@ -1,11 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../theme/tokens';
 import { CardSegment } from './CardSegment';
-import { useScrollReset } from './useScrollReset';
-
-// FlashList would otherwise scroll to follow a visible row when the list is filtered or reordered.
-const SCROLL_ANCHORING = { disabled: true };
+import { VirtualList } from './VirtualList';
 
 /**
  * A virtualized list drawn as one card. `header` scrolls with it, `emptyState` replaces the card,
@@ -20,10 +16,9 @@ export function CardList({
   scrollResetKey,
   contentStyle,
 }) {
-  const listRef = useScrollReset(scrollResetKey);
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      scrollResetKey={scrollResetKey}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -37,8 +32,6 @@ export function CardList({
       )}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}
     />
   );

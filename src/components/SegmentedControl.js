@@ -29,7 +29,8 @@ export function SegmentedControl({ options, value, onChange, isDisabled, style }
             weight="semiBold"
             color={color}
             numberOfLines={1}
-            maxFontSizeMultiplier={option.icon ? 1.15 : MAX_FONT_SCALE}
+            maxFontSizeMultiplier={option.icon ? 1.1 : MAX_FONT_SCALE}
+            testID={option.icon && 'fixed-size-segment-label'}
           >
             {option.label}
           </AppText>

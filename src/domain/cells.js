@@ -1,7 +1,8 @@
-import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { usesLaps } from './event';
-import { listRoundLaps } from './lapEdits';
+import { countRoundLaps, findEmptyLap, putLapTime } from './lapEdits';
+import { MIN_LAP_MS } from './limits';
+import { putScore } from './scores';
 
 // A cell is `{ entrantId, round, lap }`. A score event has one cell a round, whose `lap` is null.
 
@@ -9,76 +10,73 @@ function isCompeting(entrant) {
   return entrant.finishStatus === 'classified';
 }
 
-function listRoundValues(event, entrant, round) {
+function countRoundValues(event, entrant, round) {
   return usesLaps(event)
-    ? listRoundLaps(entrant.lapTimes, round)
-    : entrant.scores.filter(score => score.round === round);
+    ? countRoundLaps(entrant.lapTimes, round)
+    : entrant.scores.filter(score => score.round === round).length;
 }
 
-/** Returns the first lap number from `firstLap` without a time. It can exceed the round's laps. */
-function findEmptyLap(roundLaps, firstLap) {
-  const hasNoGaps = roundLaps.at(-1)?.lap === roundLaps.length;
-  if (hasNoGaps) {
-    return Math.max(firstLap, roundLaps.length + 1);
-  }
-  return roundLaps.reduce((emptyLap, { lap }) => (lap === emptyLap ? lap + 1 : emptyLap), firstLap);
+/** Returns the entrant's first empty cell from `cell.lap` onward, or null. */
+function findEntrantEmptyCell(event, entrant, { round, lap: firstLap }) {
+  const lap = usesLaps(event) ? findEmptyLap(entrant.lapTimes, { round, lap: firstLap }) : null;
+  const hasEmptyCell = usesLaps(event)
+    ? lap <= event.laps
+    : countRoundValues(event, entrant, round) === 0;
+  return hasEmptyCell && isCompeting(entrant) ? { entrantId: entrant.id, round, lap } : null;
 }
 
-function findNextScoreCell({ event, entrants }, startRowIndex, round) {
-  const followingEntrants = [
-    ...entrants.slice(startRowIndex + 1),
-    ...entrants.slice(0, Math.max(startRowIndex, 0)),
-  ];
-  const entrant = followingEntrants.find(
-    candidate => isCompeting(candidate) && listRoundValues(event, candidate, round).length === 0,
-  );
-  return entrant ? { entrantId: entrant.id, round, lap: null } : null;
-}
-
-function findNextLapCell({ event, entrants }, startRowIndex, { round, lap: startLap }, direction) {
-  const getOrdinal = (rowIndex, lap) =>
-    direction === 'entrant' ? lap * entrants.length + rowIndex : rowIndex * event.laps + lap;
-  const startOrdinal = getOrdinal(startRowIndex, startLap);
-  const cellCount = entrants.length * event.laps;
-
-  // An entrant's nearest empty cell is their first from lap 1, from `startLap`, or after it.
-  const candidates = [];
-  entrants.forEach((entrant, rowIndex) => {
-    const roundLaps = listRoundLaps(entrant.lapTimes, round);
-    for (const firstLap of [1, startLap, startLap + 1]) {
-      const lap = findEmptyLap(roundLaps, firstLap);
-      const offset = getOrdinal(rowIndex, lap) - startOrdinal;
-      if (isCompeting(entrant) && lap <= event.laps && offset !== 0) {
-        candidates.push({
-          entrantId: entrant.id,
-          lap,
-          distance: offset > 0 ? offset : offset + cellCount,
-        });
-      }
+/** Returns the first empty cell of `entrants` from `cell.lap` onward, in the order of `direction`. */
+function findEmptyCell({ event, entrants }, cell, direction) {
+  let firstCell = null;
+  for (const entrant of entrants) {
+    const emptyCell = findEntrantEmptyCell(event, entrant, cell);
+    if (emptyCell && (direction === 'lap' || emptyCell.lap === cell.lap)) {
+      return emptyCell;
     }
-  });
-  const nearest = minBy(candidates, 'distance');
-  return nearest ? { entrantId: nearest.entrantId, round, lap: nearest.lap } : null;
+    if (emptyCell && (!firstCell || emptyCell.lap < firstCell.lap)) {
+      firstCell = emptyCell;
+    }
+  }
+  return firstCell;
 }
 
-/**
- * Returns the empty cell that follows `cell` in its round, wrapping around, or null.
- * `direction` is 'entrant' (down a column) or 'lap' (along a row). DNF, DNS and DSQ are skipped.
- */
-export function findNextEmptyCell(eventData, cell, direction) {
-  const rowIndex = eventData.entrants.findIndex(entrant => entrant.id === cell.entrantId);
-  return usesLaps(eventData.event)
-    ? findNextLapCell(eventData, rowIndex, cell, direction)
-    : findNextScoreCell(eventData, rowIndex, cell.round);
-}
-
+/** `direction` is 'entrant' (down a column) or 'lap' (along a row). DNF, DNS and DSQ are skipped. */
 export function findFirstEmptyCell(eventData, round, direction) {
-  // An unknown entrant has row index -1, which precedes the first row.
-  return findNextEmptyCell(eventData, { entrantId: null, round, lap: 1 }, direction);
+  return findEmptyCell(eventData, { round, lap: usesLaps(eventData.event) ? 1 : null }, direction);
+}
+
+/** Returns `entrant` with a placeholder value in `cell`, so that a search passes over it. */
+function fillCell(entrant, { round, lap }) {
+  return lap === null
+    ? { ...entrant, scores: putScore(entrant.scores, round, 0) }
+    : { ...entrant, lapTimes: putLapTime(entrant.lapTimes, { round, lap, ms: MIN_LAP_MS }) };
+}
+
+/** Returns the empty cell that follows `cell` in its round, wrapping around, or null. */
+export function findNextEmptyCell({ event, entrants }, cell, direction) {
+  const { round } = cell;
+  const rowIndex = entrants.findIndex(entrant => entrant.id === cell.entrantId);
+  const filledEntrant = fillCell(entrants[rowIndex], cell);
+  const allRows = { event, entrants: entrants.toSpliced(rowIndex, 1, filledEntrant) };
+  const laterRows = { event, entrants: entrants.slice(rowIndex + 1) };
+
+  let nextCell;
+  if (direction === 'lap' || !usesLaps(event)) {
+    nextCell =
+      findEntrantEmptyCell(event, filledEntrant, cell) ??
+      findFirstEmptyCell(laterRows, round, 'lap');
+  } else {
+    const cellBelow = findEmptyCell(laterRows, cell, direction);
+    nextCell =
+      cellBelow?.lap === cell.lap
+        ? cellBelow
+        : findEmptyCell(allRows, { round, lap: cell.lap + 1 }, direction);
+  }
+  return nextCell ?? findFirstEmptyCell(allRows, round, direction);
 }
 
 export function countRecordedCells({ event, entrants }, round) {
-  return sumBy(entrants, entrant => listRoundValues(event, entrant, round).length);
+  return sumBy(entrants, entrant => countRoundValues(event, entrant, round));
 }
 
 /**
@@ -91,13 +89,13 @@ export function summarizeMissingCells({ event, entrants }, { firstRound, lastRou
   const summary = { count: 0, firstCell: null };
   for (let round = firstRound; round <= lastRound; round += 1) {
     for (const entrant of competingEntrants) {
-      const values = listRoundValues(event, entrant, round);
-      if (values.length < expectedCount) {
-        summary.count += expectedCount - values.length;
+      const valueCount = countRoundValues(event, entrant, round);
+      if (valueCount < expectedCount) {
+        summary.count += expectedCount - valueCount;
         summary.firstCell ??= {
           entrantId: entrant.id,
           round,
-          lap: usesLaps(event) ? findEmptyLap(values, 1) : null,
+          lap: usesLaps(event) ? findEmptyLap(entrant.lapTimes, { round, lap: 1 }) : null,
         };
       }
     }

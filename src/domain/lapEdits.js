@@ -1,3 +1,5 @@
+// V8's own Array#slice takes a slow path on the frozen arrays of the store.
+import slice from 'lodash/slice';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import sumBy from 'lodash/sumBy';
 import { formatLapTime, isValidLapMs } from './lapTime';
@@ -29,11 +31,38 @@ export function getLapTime(lapTimes, cell) {
   return lapTime;
 }
 
+function findRoundStartIndex(lapTimes, round) {
+  return findCellIndex(lapTimes, { round, lap: 1 });
+}
+
 export function listRoundLaps(lapTimes, round) {
-  return lapTimes.slice(
-    findCellIndex(lapTimes, { round, lap: 1 }),
-    findCellIndex(lapTimes, { round: round + 1, lap: 1 }),
+  return slice(
+    lapTimes,
+    findRoundStartIndex(lapTimes, round),
+    findRoundStartIndex(lapTimes, round + 1),
   );
+}
+
+export function countRoundLaps(lapTimes, round) {
+  return findRoundStartIndex(lapTimes, round + 1) - findRoundStartIndex(lapTimes, round);
+}
+
+/** Returns the first lap number from `cell` onward that has no time. It can exceed the round's laps. */
+export function findEmptyLap(lapTimes, cell) {
+  // A binary search for the end of the run of consecutive laps that starts at `cell`.
+  const startIndex = findCellIndex(lapTimes, cell);
+  let lowIndex = startIndex;
+  let highIndex = lapTimes.length;
+  while (lowIndex < highIndex) {
+    const index = Math.floor((lowIndex + highIndex) / 2);
+    const { round, lap } = lapTimes[index];
+    if (round === cell.round && lap - cell.lap === index - startIndex) {
+      lowIndex = index + 1;
+    } else {
+      highIndex = index;
+    }
+  }
+  return cell.lap + lowIndex - startIndex;
 }
 
 /** Inserts `lapTime`, or replaces the time in its cell. */
@@ -64,10 +93,7 @@ function shiftLaterLaps(lapTimes, cell, offset, lastLap = MAX_LAPS) {
 /** Halves a lap that spans two, shifting later laps right into the round's next empty cell. */
 export function splitLap(lapTimes, cell, lapsPerRound) {
   const lapTime = getLapTime(lapTimes, cell);
-  let emptyLap = cell.lap + 1;
-  while (findLapTime(lapTimes, { round: cell.round, lap: emptyLap })) {
-    emptyLap += 1;
-  }
+  const emptyLap = findEmptyLap(lapTimes, cell);
   if (emptyLap > lapsPerRound) {
     throw new RuleError(`Round ${cell.round} has no empty lap after this one. Clear one first.`);
   }

@@ -1,11 +1,7 @@
 import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
-
-/** Orders names ignoring case and accents, with "Team 2" before "Team 10". */
-export function compareNames(firstName, secondName) {
-  return nameCollator.compare(firstName, secondName);
-}
+const SORT_NUMBER_LENGTH = 12;
 
 /** Returns the key under which two names count as equal: trimmed and case-insensitive. */
 export function toNameKey(name) {
@@ -13,8 +9,18 @@ export function toNameKey(name) {
 }
 
 /** Returns the name key without accents. A text matches when its key includes the query's key. */
-export function toSearchKey(text) {
-  return deburr(toNameKey(text).normalize('NFD'));
+export const toSearchKey = memoize(text => deburr(toNameKey(text).normalize('NFD')));
+
+// Intl.Collator would make a native call per comparison on Hermes, and differs between platforms.
+const toSortKey = memoize(name =>
+  toSearchKey(name).replace(/\d+/g, digits => digits.padStart(SORT_NUMBER_LENGTH, '0')),
+);
+
+/** Orders names ignoring case and accents, with "Team 2" before "Team 10". */
+export function compareNames(firstName, secondName) {
+  const firstKey = toSortKey(firstName);
+  const secondKey = toSortKey(secondName);
+  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
 export function formatInteger(integer) {

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingAddButton';
+import { VirtualList } from '../../../components/VirtualList';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { EventCard } from './EventCard';
 
@@ -14,14 +14,13 @@ function renderEvent({ item: event }) {
   );
 }
 
-export function EventList({ events, ref }) {
+export function EventList({ events, scrollResetKey }) {
   return (
-    <FlashList
-      ref={ref}
+    <VirtualList
+      scrollResetKey={scrollResetKey}
       data={events}
       keyExtractor={getEventKey}
       renderItem={renderEvent}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
@@ -49,11 +49,6 @@ export function EventsScreen({ navigation, route }) {
     [events, segment, sortKey, now],
   );
 
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [segment, sortKey]);
-
   const openEditor = () => navigation.navigate('EventEditor');
 
   return (
@@ -74,7 +69,7 @@ export function EventsScreen({ navigation, route }) {
             <Button label="New event" icon="plus" onPress={openEditor} />
           </EmptyState>
         ) : (
-          <EventList ref={listRef} events={segmentEvents} />
+          <EventList scrollResetKey={`${segment}:${sortKey}`} events={segmentEvents} />
         )}
       </Fill>
       {segmentEvents.length > 0 && <FloatingAddButton label="New event" onPress={openEditor} />}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardSegment } from '../../../components/CardSegment';
+import { VirtualList } from '../../../components/VirtualList';
 import { formatInteger } from '../../../domain/text';
 import { GUTTER, spacing } from '../../../theme/tokens';
 
@@ -68,13 +68,12 @@ export function PreviewList({ header, sections, event }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

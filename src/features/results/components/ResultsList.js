@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { VirtualList } from '../../../components/VirtualList';
 import { GUTTER, MAX_FONT_SCALE } from '../../../theme/tokens';
 import { Podium } from '../podium/Podium';
 import { createTable } from '../table/createTable';
@@ -18,7 +18,7 @@ export function ResultsList({ event, rows, header, isCelebrating }) {
     [rows, event.rankingMethod, width, fontScale],
   );
   return (
-    <FlashList
+    <VirtualList
       testID="results-list"
       tabIndex={0}
       data={rows}
@@ -35,7 +35,6 @@ export function ResultsList({ event, rows, header, isCelebrating }) {
         </>
       }
       ListFooterComponent={<TableNotes table={table} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

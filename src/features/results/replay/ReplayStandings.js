@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/CardSegment';
+import { VirtualList } from '../../../components/VirtualList';
 import { REPLAY_ROW_HEIGHT, ReplayRow } from './ReplayRow';
 
 /** The rows of one step, scrolling inside a card that stays in place while they move. */
@@ -13,7 +13,7 @@ export function ReplayStandings({ rows, rankingMethod, highlightedId, onEntrantP
       aria-label="Replay standings"
       style={[styles.card, { maxHeight: rows.length * REPLAY_ROW_HEIGHT + 1 }]}
     >
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={row => row.id}
         renderItem={({ item }) => (
@@ -26,7 +26,6 @@ export function ReplayStandings({ rows, rankingMethod, highlightedId, onEntrantP
           />
         )}
         drawDistance={2 * REPLAY_ROW_HEIGHT}
-        maintainVisibleContentPosition={{ disabled: true }}
         style={styles.list}
       />
     </CardSegment>

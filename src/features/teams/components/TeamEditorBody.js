@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { VirtualList } from '../../../components/VirtualList';
 import { findCaptainId } from '../../../domain/team';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { MemberPickerSheet } from './MemberPickerSheet';
@@ -24,7 +24,7 @@ export function TeamEditorBody({ form, teamMembers, footer }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={memberRows}
         keyExtractor={row => row.participantId}
         ListHeaderComponent={
@@ -49,8 +49,6 @@ export function TeamEditorBody({ form, teamMembers, footer }) {
           />
         )}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {isPickerOpen && (

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingAddButton';
-import { useScrollReset } from '../../../components/useScrollReset';
+import { VirtualList } from '../../../components/VirtualList';
 import { findCaptainId } from '../../../domain/team';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { selectParticipant } from '../../participants/participantsSlice';
@@ -20,15 +19,12 @@ const TeamListItem = memo(function TeamListItem({ team, onPress }) {
 });
 
 export function TeamList({ teams, scrollResetKey, onTeamPress }) {
-  const listRef = useScrollReset(scrollResetKey);
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      scrollResetKey={scrollResetKey}
       data={teams}
       keyExtractor={team => team.id}
       renderItem={({ item }) => <TeamListItem team={item} onPress={onTeamPress} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { usesLaps } from '../../../domain/event';
@@ -50,9 +51,15 @@ export function LiveViews({ event, onFinished }) {
         style={styles.segments}
       />
       {view === 'grid' && (
-        <GridView key={event.currentRound} event={event} onEntrantPress={openEntrant} />
+        <DeferredContent>
+          <GridView key={event.currentRound} event={event} onEntrantPress={openEntrant} />
+        </DeferredContent>
       )}
-      {view === 'positions' && <PositionEditor eventId={event.id} onEntrantPress={openEntrant} />}
+      {view === 'positions' && (
+        <DeferredContent>
+          <PositionEditor eventId={event.id} onEntrantPress={openEntrant} />
+        </DeferredContent>
+      )}
       {view === 'stopwatch' ? (
         <StopwatchView eventId={event.id} idleActions={roundActions} onEntrantPress={openEntrant} />
       ) : (

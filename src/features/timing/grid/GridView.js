@@ -15,9 +15,11 @@ export function GridView({ event, onEntrantPress }) {
   const [round, setRound] = useState(event.currentRound);
   const [query, setQuery] = useState('');
   const entrantIds = useSelector(state => selectMatchingEntrantIds(state, event.id, query));
-  const suggestedCell = useSelector(state => selectSuggestedCell(state, event.id, query, round));
-  const [revealedCell, setRevealedCell] = useState(suggestedCell);
   const [openCell, setOpenCell] = useState(null);
+  const suggestedCell = useSelector(state =>
+    openCell ? null : selectSuggestedCell(state, event.id, query, round),
+  );
+  const [revealedCell, setRevealedCell] = useState(suggestedCell);
 
   const handleRoundChange = useCallback(
     nextRound => {

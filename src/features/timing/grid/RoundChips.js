@@ -10,8 +10,9 @@ export const RoundChips = memo(function RoundChips({ roundCount, value, onChange
   const scrollRef = useRef(null);
   useEffect(() => {
     // The previous round's chip stays in view.
-    const x = Math.max(value - 2, 0) * (TOUCH_TARGET + CHIP_GAP);
-    scrollRef.current.scrollTo({ x, animated: false });
+    if (value > 1) {
+      scrollRef.current.scrollTo({ x: (value - 2) * (TOUCH_TARGET + CHIP_GAP), animated: false });
+    }
   }, [value]);
 
   return (

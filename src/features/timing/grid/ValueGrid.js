@@ -85,13 +85,6 @@ export function ValueGrid({
     scrollToRevealedCell();
   }, [revealedCell, scrollToRevealedCell]);
 
-  function handleLayout({ nativeEvent: { layout } }) {
-    // A screen beneath another can be laid out with no size.
-    if (layout.width > 0) {
-      setViewport(layout);
-    }
-  }
-
   const mountedIds = entrantIds.slice(rows.firstIndex, rows.endIndex);
   const columnRange = { firstColumn: columns.firstIndex + 1, lastColumn: columns.endIndex };
   const contentWidth = columnCount * COLUMN_WIDTH;
@@ -105,7 +98,7 @@ export function ValueGrid({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => rows.setScrollOffset(nativeEvent.contentOffset.y)}
-        onLayout={handleLayout}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
         contentContainerStyle={[styles.body, { height: entrantIds.length * ROW_HEIGHT }]}
       >
         <View style={styles.entrantColumn}>

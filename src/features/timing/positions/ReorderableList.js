@@ -65,7 +65,7 @@ export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
       renderItem={renderItem}
       getItemLayout={(data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={10}
-      windowSize={3}
+      windowSize={2}
       animationConfig={SPRING_CONFIG}
       dragHitSlop={DRAG_AREA}
       onDragBegin={() => haptics.triggerHaptic('tap')}

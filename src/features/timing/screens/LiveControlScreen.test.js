@@ -28,7 +28,7 @@ test('a save re-renders only the cells whose value or highlight changed', async 
   await pressButtons(/^Bo, round 1, lap 3/, '9');
   const previousProps = listCellProps();
 
-  await pressButtons('Save');
+  await pressButtons('Save and next');
 
   const changedProps = listCellProps().filter(props => !previousProps.includes(props));
   expect(changedProps.map(props => props.accessibilityLabel)).toEqual([

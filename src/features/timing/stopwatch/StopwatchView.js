@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Fill } from '../../../components/Fill';
 import { useToastClearance } from '../../../components/overlay/ToastOffsetContext';
+import { VirtualList } from '../../../components/VirtualList';
 import { GUTTER } from '../../../theme/tokens';
 import { selectEvent } from '../../events/eventsSlice';
 import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
@@ -41,13 +41,12 @@ export function StopwatchView({ eventId, idleActions, onEntrantPress }) {
         {entrantIds.length === 0 ? (
           <NoMatchingEntrants onClearSearch={() => setQuery('')} />
         ) : (
-          <FlashList
+          <VirtualList
             data={entrantIds}
             keyExtractor={entrantId => entrantId}
             renderItem={renderTile}
             numColumns={2}
             keyboardShouldPersistTaps="always"
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.tiles}
           />
         )}
