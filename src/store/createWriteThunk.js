@@ -1,6 +1,7 @@
 import { changesCommitted } from './dataActions';
 import { reportError } from './toastSlice';
 
+export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete. Nothing was changed, so try again.';
 export const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Nothing was changed, so try again.';
 
 /**

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { FormField } from '../../../components/form/FormField';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
@@ -66,29 +67,31 @@ export function EventForm({ eventId, onSaved }) {
 
   return (
     <>
-      <ScreenScrollView ref={scrollViewRef}>
-        <FormField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="What’s the event called?"
-          autoCapitalize="words"
-          autoFocus={!event}
-          enterKeyHint="done"
-        />
-        <FormatFields form={form} event={event} />
-        <FormField as={DateTimeField} control={control} name="startsAt" />
-        <AttendanceFields control={control} event={event} />
-        <CustomValueFields control={control} customFields={customFields} />
-        <FormField
-          control={control}
-          name="notes"
-          label="Notes (optional)"
-          placeholder="Rules, venue, what to bring"
-          multiline
-        />
-        {event && <DeleteEventButton event={event} onDeleted={releaseGuard} />}
-      </ScreenScrollView>
+      <DeferredContent>
+        <ScreenScrollView ref={scrollViewRef}>
+          <FormField
+            control={control}
+            name="name"
+            label="Name"
+            placeholder="What’s the event called?"
+            autoCapitalize="words"
+            autoFocus={!event}
+            enterKeyHint="done"
+          />
+          <FormatFields form={form} event={event} />
+          <FormField as={DateTimeField} control={control} name="startsAt" />
+          <AttendanceFields control={control} event={event} />
+          <CustomValueFields control={control} customFields={customFields} />
+          <FormField
+            control={control}
+            name="notes"
+            label="Notes (optional)"
+            placeholder="Rules, venue, what to bring"
+            multiline
+          />
+          {event && <DeleteEventButton event={event} onDeleted={releaseGuard} />}
+        </ScreenScrollView>
+      </DeferredContent>
       <ActionBar>
         <Button
           flex={1}

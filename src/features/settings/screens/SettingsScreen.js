@@ -1,3 +1,4 @@
+import { DeferredContent } from '../../../components/DeferredContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
 import { TabHeader } from '../../../components/layout/TabHeader';
@@ -13,20 +14,22 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen>
       <TabHeader title="Settings" />
-      <ScreenScrollView>
-        <EventSettingsSection />
-        <DisplaySection />
-        <DataSection />
-        <ListGroup label="App">
-          <ListRow
-            leading={<Logo size={40} />}
-            title="About Lapcrown"
-            subtitle={`Version ${APP_VERSION}, privacy and licences`}
-            hasChevron
-            onPress={() => navigation.navigate('About')}
-          />
-        </ListGroup>
-      </ScreenScrollView>
+      <DeferredContent>
+        <ScreenScrollView>
+          <EventSettingsSection />
+          <DisplaySection />
+          <DataSection />
+          <ListGroup label="App">
+            <ListRow
+              leading={<Logo size={40} />}
+              title="About Lapcrown"
+              subtitle={`Version ${APP_VERSION}, privacy and licences`}
+              hasChevron
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListGroup>
+        </ScreenScrollView>
+      </DeferredContent>
     </Screen>
   );
 }
