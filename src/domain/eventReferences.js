@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { isClosed } from './event';
 import { reviseEvent } from './reviseEvent';
 import { omitTeam } from './roster';
@@ -32,10 +33,9 @@ function listReferringEvents(eventDataList, reference) {
 /** Returns `[{ before, after }]` that copy a saved record to the entrants of unclosed events. */
 export function refreshReferences(eventDataList, reference, directory) {
   const openEvents = eventDataList.filter(({ event }) => !isClosed(event));
-  return listReferringEvents(openEvents, reference).map(before => ({
-    before,
-    after: reviseEvent(before, {}, directory),
-  }));
+  return listReferringEvents(openEvents, reference)
+    .map(before => ({ before, after: reviseEvent(before, {}, directory) }))
+    .filter(({ before, after }) => !isEqual(before.entrants, after.entrants));
 }
 
 function detachReference(eventData, reference, directory) {

@@ -31,6 +31,12 @@ describe('refreshReferences', () => {
     expect(renameMika(status)).toEqual([]);
   });
 
+  test('skips an event whose entrants already match the saved record', () => {
+    const { eventData, directory } = buildFixture();
+
+    expect(refreshReferences([eventData], APEX, directory)).toEqual([]);
+  });
+
   test('copies a new team tag to the entrants of its players', () => {
     const { eventData, directory } = buildFixture();
     directory.teams.apex = { ...directory.teams.apex, tag: 'APX' };
@@ -66,6 +72,10 @@ describe('detachReferences', () => {
     });
   });
 
+  test('removes the tag of a deleted team from the players of a ready event', () => {
+    expect(detachReference(APEX).after.entrants[0].tag).toBe('');
+  });
+
   test('unlinks a team and keeps its players on the roster', () => {
     expect(detachReference(APEX).after.event).toMatchObject({
       teamIds: ['nova'],
@@ -84,6 +94,7 @@ describe('detachReferences', () => {
 
   test.each([
     ['participant', MIKA],
+    ['participant', APEX],
     ['team', APEX],
     ['team', MIKA],
   ])('%s entrants survive a revision after deleting %j and Reopen', (entrantType, reference) => {

@@ -1,5 +1,7 @@
+import intersection from 'lodash/intersection';
 import isMatch from 'lodash/isMatch';
 import max from 'lodash/max';
+import omit from 'lodash/omit';
 import xor from 'lodash/xor';
 import { INITIAL_TIMING_FIELDS } from './entrant';
 import { countPlayers, isBeforeStart, isClosed, isPlayer } from './event';
@@ -51,6 +53,15 @@ function mapEntrantProfiles(event, { participants, teams }) {
   return new Map(listSourceIds(event).map(sourceId => [sourceId, createProfile(sourceId)]));
 }
 
+function listUnassignedIds({ roster }) {
+  return roster.filter(member => member.teamId === null).map(member => member.participantId);
+}
+
+/** Returns `entrant` with the fields of `profile`, keeping its identity if it already has them. */
+function applyProfile(entrant, profile = {}) {
+  return isMatch(entrant, profile) ? entrant : { ...entrant, ...profile };
+}
+
 function synchronizeEntrants(previousData, event, directory) {
   const profiles = mapEntrantProfiles(event, directory);
   // Only what this revision removes is dropped, so an entrant whose participant, team or players
@@ -59,11 +70,17 @@ function synchronizeEntrants(previousData, event, directory) {
     ...listSourceIds(previousData.event).filter(sourceId => !profiles.has(sourceId)),
     ...previousData.event.teamIds.filter(teamId => !event.teamIds.includes(teamId)),
   ]);
+  // A player who stays without a team keeps their tag and colour, which after Reopen can be those
+  // of a team that was deleted while the event was finished.
+  const unassignedIds = new Set(
+    intersection(listUnassignedIds(previousData.event), listUnassignedIds(event)),
+  );
   const keptEntrants = previousData.entrants
     .filter(entrant => !droppedIds.has(getSourceId(entrant)))
     .map(entrant => {
       const profile = profiles.get(getSourceId(entrant));
-      return profile && !isMatch(entrant, profile) ? { ...entrant, ...profile } : entrant;
+      const isUnassigned = unassignedIds.has(entrant.participantId);
+      return applyProfile(entrant, isUnassigned ? omit(profile, 'tag', 'color') : profile);
     });
 
   const keptIds = new Set(keptEntrants.map(getSourceId));
