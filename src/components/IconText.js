@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Row';
-import { spacing } from '../../../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
 
 /** Text after a small icon of the same colour. */
 export function IconText({ icon, text, color, variant, numberOfLines = 1 }) {

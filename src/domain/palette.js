@@ -14,8 +14,17 @@ export const PALETTE = [
   { name: 'Sand', color: '#E0B98A' },
 ];
 
+function getPaletteIndex(id) {
+  const codeSum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return codeSum % PALETTE.length;
+}
+
 /** Returns the same palette colour for the same `id` on every call. */
 export function getStableColor(id) {
-  const codeSum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return PALETTE[codeSum % PALETTE.length].color;
+  return PALETTE[getPaletteIndex(id)].color;
+}
+
+/** Returns the palette colour that follows the stable colour of `id`. */
+export function getNextColor(id) {
+  return PALETTE[(getPaletteIndex(id) + 1) % PALETTE.length].color;
 }

@@ -11,6 +11,14 @@ export function toNameKey(name) {
 /** Returns the name key without accents. A text matches when its key includes the query's key. */
 export const toSearchKey = memoize(text => deburr(toNameKey(text).normalize('NFD')));
 
+/** Returns the `items` whose `getText(item)` contains `query`, ignoring case and accents. */
+export function filterByQuery(items, query, getText) {
+  const queryKey = toSearchKey(query);
+  return queryKey === ''
+    ? items
+    : items.filter(item => toSearchKey(getText(item)).includes(queryKey));
+}
+
 // Intl.Collator would make a native call per comparison on Hermes, and differs between platforms.
 const toSortKey = memoize(name =>
   toSearchKey(name).replace(/\d+/g, digits => digits.padStart(SORT_NUMBER_LENGTH, '0')),

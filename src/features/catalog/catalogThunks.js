@@ -1,7 +1,7 @@
 import { planCatalogDeletion, planCatalogSave } from '../../domain/catalogRules';
 import { getCatalogItemName } from '../../domain/catalogSchemas';
 import { createId } from '../../store/createId';
-import { createWriteThunk } from '../../store/createWriteThunk';
+import { createWriteThunk, DELETE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { toastShown } from '../../store/toastSlice';
 import { selectCatalogRecords } from './catalogSelectors';
 
@@ -22,5 +22,5 @@ export const deleteCatalogItem = createWriteThunk(
     await commitChanges([change]);
     dispatch(toastShown({ message: `${getCatalogItemName(change.before)} deleted` }));
   },
-  'Couldn’t delete. Nothing was changed, so try again.',
+  DELETE_FAILURE_MESSAGE,
 );

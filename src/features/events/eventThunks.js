@@ -3,7 +3,7 @@ import { copyEventData } from '../../domain/eventCopy';
 import { editEventDetails, findDeleteRefusal } from '../../domain/eventEdits';
 import { RuleError } from '../../domain/RuleError';
 import { createId } from '../../store/createId';
-import { createWriteThunk } from '../../store/createWriteThunk';
+import { createWriteThunk, DELETE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { toastShown } from '../../store/toastSlice';
 import { createEventThunk } from './createEventThunk';
 import { getEventData, selectDirectory } from './eventsSlice';
@@ -61,5 +61,5 @@ export const deleteEvent = createWriteThunk(
     await commitChanges([{ collection: 'events', before, after: null }]);
     dispatch(toastShown({ message: 'Event deleted' }));
   },
-  'Couldn’t delete the event. Nothing was changed, so try again.',
+  DELETE_FAILURE_MESSAGE,
 );

@@ -6,6 +6,7 @@ import {
 } from '../../../test/builders';
 import { createTestStore, loadStore } from '../../../test/createTestStore';
 import { silenceErrorLog } from '../../../test/silenceErrorLog';
+import { DELETE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { selectToast } from '../../store/toastSlice';
 import { selectParticipantCount } from '../participants/participantsSlice';
 import { selectTeamCount } from '../teams/teamsSlice';
@@ -133,6 +134,6 @@ describe('deleteEvent', () => {
     await store.dispatch(deleteEvent({ eventId: EVENT_ID }));
 
     expect(await readStoredEvents(services)).toHaveLength(1);
-    expect(selectToast(store.getState()).message).toContain('Couldn’t delete the event');
+    expect(selectToast(store.getState()).message).toBe(DELETE_FAILURE_MESSAGE);
   });
 });

@@ -1,13 +1,13 @@
 import { createParticipant, detachFromTeams } from '../../domain/participant';
 import { putRosterMembers } from '../../domain/roster';
 import { RuleError } from '../../domain/RuleError';
-import { createId } from '../../store/createId';
-import { createWriteThunk } from '../../store/createWriteThunk';
+import { createWriteThunk, DELETE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { toastShown } from '../../store/toastSlice';
 import { createRosterThunk } from '../roster/createRosterThunk';
 import { getDirectoryAfter, listReferenceChanges } from '../roster/listReferenceChanges';
 import { selectTeams } from '../teams/teamsSlice';
-import { selectParticipant } from './participantsSlice';
+import { createParticipantId } from './createParticipantId';
+import { selectLatestParticipantId, selectParticipant } from './participantsSlice';
 
 function getParticipant(state, participantId) {
   const participant = selectParticipant(state, participantId);
@@ -21,7 +21,10 @@ function createSaveChange(state, { participantId, fields }) {
   return {
     collection: 'participants',
     before: participantId ? getParticipant(state, participantId) : null,
-    after: createParticipant(participantId ?? createId(), fields),
+    after: createParticipant(
+      participantId ?? createParticipantId(selectLatestParticipantId(state)),
+      fields,
+    ),
   };
 }
 
@@ -62,5 +65,5 @@ export const deleteParticipant = createWriteThunk(
     await commitChanges([change, ...teamChanges, ...listReferenceChanges(state, change, now)]);
     dispatch(toastShown({ message: `${participant.displayName} deleted` }));
   },
-  'Couldn’t delete. Nothing was changed, so try again.',
+  DELETE_FAILURE_MESSAGE,
 );

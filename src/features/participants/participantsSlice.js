@@ -11,6 +11,11 @@ export const {
   selectTotal: selectParticipantCount,
 } = collectionAdapter.getSelectors(state => state.participants);
 
+/** Returns the id of the most recently created participant, or undefined. */
+export function selectLatestParticipantId(state) {
+  return state.participants.ids.at(-1);
+}
+
 /** Returns `[{ participant, searchKey }]` sorted by name. The key covers name and gamer tag. */
 export const selectParticipantSearchIndex = createSelector([selectParticipants], participants =>
   [...participants]

@@ -14,9 +14,13 @@ import {
   putRosterMembers,
 } from '../../domain/roster';
 import { formatCount } from '../../domain/text';
-import { createId } from '../../store/createId';
 import { selectRolesById } from '../catalog/catalogSlice';
-import { selectParticipant, selectParticipants } from '../participants/participantsSlice';
+import { createParticipantId } from '../participants/createParticipantId';
+import {
+  selectLatestParticipantId,
+  selectParticipant,
+  selectParticipants,
+} from '../participants/participantsSlice';
 import { createRosterThunk } from './createRosterThunk';
 import { getDirectoryAfter } from './listReferenceChanges';
 
@@ -40,7 +44,9 @@ export const addToRoster = createRosterThunk((eventData, payload, { state }) => 
   const { event } = eventData;
   const { displayName, roleIds, teamId } = payload;
   const savedParticipant = findSavedParticipant(state, event, payload);
-  const participant = savedParticipant ?? createParticipant(createId(), { displayName });
+  const participant =
+    savedParticipant ??
+    createParticipant(createParticipantId(selectLatestParticipantId(state)), { displayName });
   const creation = { collection: 'participants', before: null, after: participant };
   const directory = getDirectoryAfter(state, creation);
 

@@ -49,6 +49,15 @@ async function createRosterStore(options) {
 }
 
 describe('addToRoster', () => {
+  test('gives 8 new players 8 different colors', async () => {
+    const { runThunk, readStoredData } = await createRosterStore();
+
+    await Promise.all([...'ABCDEFGH'].map(displayName => runThunk(addToRoster, { displayName })));
+
+    const { entrants } = await readStoredData();
+    expect(new Set(entrants.map(entrant => entrant.color)).size).toBe(8);
+  });
+
   test('stores concurrent names in dispatch order', async () => {
     const { runThunk, readStoredData } = await createRosterStore();
     const names = ['Dev', 'Ana', 'Kofi'];

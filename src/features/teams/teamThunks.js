@@ -3,7 +3,7 @@ import { RuleError } from '../../domain/RuleError';
 import { createTeam } from '../../domain/team';
 import { formatCount } from '../../domain/text';
 import { createId } from '../../store/createId';
-import { createWriteThunk } from '../../store/createWriteThunk';
+import { createWriteThunk, DELETE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { toastShown } from '../../store/toastSlice';
 import { listReferenceChanges } from '../roster/listReferenceChanges';
 import { selectTeam, selectTeams } from './teamsSlice';
@@ -54,5 +54,5 @@ export const deleteTeam = createWriteThunk(
     await commitChanges([change, ...listReferenceChanges(getState(), change, now)]);
     dispatch(toastShown({ message: `${team.name} deleted` }));
   },
-  'Couldn’t delete. Nothing was changed, so try again.',
+  DELETE_FAILURE_MESSAGE,
 );

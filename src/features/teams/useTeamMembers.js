@@ -4,8 +4,11 @@ import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { MEMBER_ROLE_ID } from '../../domain/catalog';
 import { createParticipant } from '../../domain/participant';
-import { createId } from '../../store/createId';
-import { selectParticipantsById } from '../participants/participantsSlice';
+import { createParticipantId } from '../participants/createParticipantId';
+import {
+  selectLatestParticipantId,
+  selectParticipantsById,
+} from '../participants/participantsSlice';
 
 /** Edits the form's `members`. A typed name stays in `newParticipants` until the team is saved. */
 export function useTeamMembers(control) {
@@ -13,6 +16,7 @@ export function useTeamMembers(control) {
   const { value: members, onChange: setMembers } = field;
   const [newParticipants, setNewParticipants] = useState([]);
   const savedParticipantsById = useSelector(selectParticipantsById);
+  const latestSavedId = useSelector(selectLatestParticipantId);
 
   const memberRows = useMemo(
     () =>
@@ -32,9 +36,9 @@ export function useTeamMembers(control) {
   });
 
   function addNewMember(displayName) {
-    const participant = createParticipant(createId(), { displayName });
-    setNewParticipants(participants => [participant, ...participants]);
-    toggleMember(participant.id);
+    const id = createParticipantId(newParticipants.at(-1)?.id ?? latestSavedId);
+    setNewParticipants(participants => [...participants, createParticipant(id, { displayName })]);
+    toggleMember(id);
   }
 
   function setMemberRole(participantId, roleId) {

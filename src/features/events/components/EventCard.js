@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EventCover } from '../../../components/EventCover';
+import { IconText, IconTextList } from '../../../components/IconText';
 import { Row } from '../../../components/Row';
 import { countPlayers } from '../../../domain/event';
 import { formatPlayerCount } from '../../../domain/eventLabels';
@@ -13,7 +14,6 @@ import { selectCategory } from '../../catalog/catalogSlice';
 import { useDateFormats } from '../../shell/useDateFormats';
 import { selectCategoryModeLabel, selectWinnerName } from '../eventSelectors';
 import { EventStatusChip } from './EventStatusChip';
-import { IconText, IconTextList } from './IconText';
 import { PrivateMark } from './PrivateMark';
 
 /** An event's cover and summary, which opens Event Detail. */

@@ -5,10 +5,9 @@ import { Input } from '../../../components/form/Input';
 import { useFieldStyles } from '../../../components/form/useFieldStyles';
 import { PositionBadge } from '../../../components/PositionBadge';
 import { MAX_POINTS } from '../../../domain/limits';
+import { MEDALS } from '../../../domain/standings';
 import { createStylesHook } from '../../../theme/ThemeContext';
-import { fonts, MEDAL_GRADIENTS, spacing } from '../../../theme/tokens';
-
-const MEDALS = Object.keys(MEDAL_GRADIENTS);
+import { fonts, spacing } from '../../../theme/tokens';
 
 const PointsCell = memo(function PointsCell({ control, index }) {
   const styles = useStyles();

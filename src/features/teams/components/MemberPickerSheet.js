@@ -44,6 +44,7 @@ function useCandidates(query, newParticipants) {
     const queryKey = toSearchKey(query);
     return newParticipants
       .filter(({ displayName }) => toSearchKey(displayName).includes(queryKey))
+      .reverse()
       .concat(savedMatches);
   }, [newParticipants, savedMatches, query]);
 }

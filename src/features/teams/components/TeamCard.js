@@ -5,10 +5,10 @@ import { Card } from '../../../components/Card';
 import { Fill } from '../../../components/Fill';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
+import { IconText } from '../../../components/IconText';
 import { Row } from '../../../components/Row';
 import { formatCount } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
-import { IconText } from '../../events/components/IconText';
 
 /** A team in the list or, without `onPress`, in the editor's preview. */
 export function TeamCard({ team, captainName, onPress }) {
