@@ -12,12 +12,12 @@ import * as rosterThunks from '../src/features/roster/rosterThunks';
 import { saveSettings } from '../src/features/settings/settingsSlice';
 import { selectTeams } from '../src/features/teams/teamsSlice';
 import { deleteTeam, saveTeam } from '../src/features/teams/teamThunks';
-import { undoLastChange } from '../src/features/timing/createTimingThunk';
 import { selectEntrants } from '../src/features/timing/entrantsSlice';
 import { setFinishStatus, setPenalty } from '../src/features/timing/entrantThunks';
 import { saveLapTime, setLapValidity, splitLapTime } from '../src/features/timing/lapThunks';
 import * as positionThunks from '../src/features/timing/positions/positionThunks';
 import { saveScore } from '../src/features/timing/scoreThunks';
+import { undoLastChange } from '../src/features/timing/undoLastChange';
 import { EVENT_DETAILS } from './builders';
 import { SPECIAL_NAMES } from './specialNames';
 

@@ -1,10 +1,10 @@
 import { assertLive } from '../../domain/eventStatus';
-import { applyUndoStep, createUndoStep } from '../../domain/undo';
+import { createUndoStep } from '../../domain/undo';
 import { createWriteThunk } from '../../store/createWriteThunk';
 import { toastShown } from '../../store/toastSlice';
 import { loadEventData } from '../events/loadEventData';
 import { selectStanding } from './standingsSelectors';
-import { selectLastUndoStep, undoStepPopped, undoStepPushed } from './undoSlice';
+import { undoStepPushed } from './undoSlice';
 
 /**
  * Returns the thunk creator of an undoable change to a live event's entrants. Its payload has
@@ -31,17 +31,3 @@ export function createTimingThunk(update, describe) {
     return after;
   });
 }
-
-export const undoLastChange = createWriteThunk(
-  async ({ eventId }, { dispatch, getState, commitChanges }) => {
-    const step = selectLastUndoStep(getState(), eventId);
-    if (!step) {
-      dispatch(toastShown({ tone: 'info', message: 'Nothing to undo' }));
-      return;
-    }
-    const before = await dispatch(loadEventData(eventId));
-    await commitChanges([{ collection: 'events', before, after: applyUndoStep(before, step) }]);
-    dispatch(undoStepPopped(eventId));
-    dispatch(toastShown({ tone: 'info', message: `Undid ${step.description}` }));
-  },
-);

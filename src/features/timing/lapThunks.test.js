@@ -10,11 +10,11 @@ import { getLapSummary } from '../../domain/standings';
 import { selectToast } from '../../store/toastSlice';
 import { finishEvent, reopenEvent, startNextRound } from '../events/eventStatusThunks';
 import { loadEventData } from '../events/loadEventData';
-import { undoLastChange } from './createTimingThunk';
 import { selectEntrants } from './entrantsSlice';
 import { setFinishStatus, setPenalty } from './entrantThunks';
 import { clearLapTime, saveLapTime, setLapValidity } from './lapThunks';
 import { selectResultRows, selectStanding } from './standingsSelectors';
+import { undoLastChange } from './undoLastChange';
 import { selectCanUndo } from './undoSlice';
 
 const EVENT = { eventId: EVENT_ID };

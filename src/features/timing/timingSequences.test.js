@@ -7,7 +7,6 @@ import { getEventData } from '../events/eventsSlice';
 import { finishEvent, reopenEvent, startNextRound } from '../events/eventStatusThunks';
 import { loadEventData } from '../events/loadEventData';
 import { addToRoster, removeEntrant } from '../roster/rosterThunks';
-import { undoLastChange } from './createTimingThunk';
 import { selectEntrants } from './entrantsSlice';
 import { setFinishStatus, setPenalty } from './entrantThunks';
 import {
@@ -20,6 +19,7 @@ import {
 import { autoOrderEntrants, keepTieOrder, moveEntrant } from './positions/positionThunks';
 import { selectStandings } from './standingsSelectors';
 import { recordStopwatchTap, startAllClocks } from './stopwatch/stopwatchThunks';
+import { undoLastChange } from './undoLastChange';
 import { selectCanUndo } from './undoSlice';
 
 const PROPERTY_OPTIONS = { seed: 20270115, numRuns: 80 };

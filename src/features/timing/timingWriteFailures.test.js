@@ -13,7 +13,6 @@ import { SAVE_FAILURE_MESSAGE } from '../../store/createWriteThunk';
 import { finishEvent, startNextRound } from '../events/eventStatusThunks';
 import { loadEventData } from '../events/loadEventData';
 import { removeEntrant } from '../roster/rosterThunks';
-import { undoLastChange } from './createTimingThunk';
 import { setFinishStatus, setPenalty } from './entrantThunks';
 import { markDidNotStart } from './finish/finishThunks';
 import {
@@ -26,6 +25,7 @@ import {
 import { autoOrderEntrants, keepTieOrder, moveEntrant } from './positions/positionThunks';
 import { saveFinishingOrder, saveScore } from './scoreThunks';
 import { recordStopwatchTap, startAllClocks, stopAllClocks } from './stopwatch/stopwatchThunks';
+import { undoLastChange } from './undoLastChange';
 
 // Holds the payload fields of every thunk.
 const PAYLOAD = {

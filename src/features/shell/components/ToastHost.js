@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Toast } from '../../../components/overlay/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import { selectToast, toastDismissed } from '../../../store/toastSlice';
-import { undoLastChange } from '../../timing/createTimingThunk';
+import { undoLastChange } from '../../timing/undoLastChange';
 
 const SUCCESS_DURATION_MS = 3000;
 const NOTICE_DURATION_MS = 6000;

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { undoLastChange } from '../createTimingThunk';
+import { undoLastChange } from '../undoLastChange';
 import { selectCanUndo } from '../undoSlice';
 
 export function LiveHeader({ event }) {

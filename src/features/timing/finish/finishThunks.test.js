@@ -8,8 +8,8 @@ import { createTestStore } from '../../../../test/createTestStore';
 import { selectToast } from '../../../store/toastSlice';
 import { selectEvent } from '../../events/eventsSlice';
 import { finishEvent } from '../../events/eventStatusThunks';
-import { undoLastChange } from '../createTimingThunk';
 import { selectEntrants } from '../entrantsSlice';
+import { undoLastChange } from '../undoLastChange';
 import { markDidNotStart, saveEventPointsScheme } from './finishThunks';
 
 const eventId = EVENT_ID;

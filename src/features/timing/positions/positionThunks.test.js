@@ -8,8 +8,8 @@ import {
 import { createTestStore, loadStore } from '../../../../test/createTestStore';
 import { selectToast } from '../../../store/toastSlice';
 import { loadEventData } from '../../events/loadEventData';
-import { undoLastChange } from '../createTimingThunk';
 import { selectStandings } from '../standingsSelectors';
+import { undoLastChange } from '../undoLastChange';
 import { autoOrderEntrants, moveEntrant, setRankingMethod } from './positionThunks';
 
 const eventId = EVENT_ID;

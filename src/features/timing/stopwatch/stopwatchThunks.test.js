@@ -8,8 +8,8 @@ import {
 import { createTestStore, loadStore } from '../../../../test/createTestStore';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 import { selectToast } from '../../../store/toastSlice';
-import { undoLastChange } from '../createTimingThunk';
 import { selectEntrants } from '../entrantsSlice';
+import { undoLastChange } from '../undoLastChange';
 import { recordStopwatchTap, startAllClocks, stopAllClocks } from './stopwatchThunks';
 
 const eventId = EVENT_ID;
