@@ -2,6 +2,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@exodus/bytes',
   '@shopify/flash-list',
   '@sayem314',
   '@reduxjs',

@@ -1,6 +1,12 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import RNFS from 'react-native-fs';
 
 const FILE_SCHEME = 'file://';
+
+// Files cross the bridge in Base64 chunks. The 'utf8' encoding of react-native-fs is avoided
+// because it converts a whole file in JavaScript, using about 80 bytes of memory per byte.
+export const CHUNK_BYTE_COUNT = 512 * 1024;
 
 // The share and photo libraries parse URIs, so letters outside ASCII must be percent-encoded.
 function encodeFileUri(path) {
@@ -20,7 +26,12 @@ function getCachePath(fileName) {
 /** Writes `text` as UTF-8, replacing any cached file named `fileName`, and resolves its URI. */
 export async function writeCacheFile(fileName, text) {
   const path = getCachePath(fileName);
-  await RNFS.writeFile(path, text, 'utf8');
+  const bytes = new TextEncoder().encode(text);
+  await RNFS.writeFile(path, '', 'base64');
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+    await RNFS.appendFile(path, toBase64(chunk), 'base64');
+  }
   return encodeFileUri(path);
 }
 
@@ -35,13 +46,26 @@ export async function copyToCache(sourceUri, fileName) {
   return encodeFileUri(path);
 }
 
-export function readTextFile(uri) {
-  return RNFS.readFile(decodeFileUri(uri), 'utf8');
-}
-
 export async function getFileSize(uri) {
   const { size } = await RNFS.stat(decodeFileUri(uri));
   return size;
+}
+
+/** Resolves the text of a local file, or null if the file is not valid UTF-8. */
+export async function readUtf8File(uri) {
+  const byteCount = await getFileSize(uri);
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const texts = [];
+  for (let offset = 0; offset < byteCount; offset += CHUNK_BYTE_COUNT) {
+    const base64 = await RNFS.read(decodeFileUri(uri), CHUNK_BYTE_COUNT, offset, 'base64');
+    const chunk = fromBase64(base64);
+    try {
+      texts.push(decoder.decode(chunk, { stream: offset + CHUNK_BYTE_COUNT < byteCount }));
+    } catch {
+      return null;
+    }
+  }
+  return texts.join('');
 }
 
 export function deleteFile(uri) {

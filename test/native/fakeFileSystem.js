@@ -19,9 +19,12 @@ export const fakeFileManager = {
   addListener: () => {},
   removeListeners: () => {},
   exists: async path => storedFiles.has(path),
-  readFile: async path => getBytes(path).toString('base64'),
+  read: async (path, length, offset) => getBytes(path).toString('base64', offset, offset + length),
   async writeFile(path, base64) {
     storedFiles.set(path, Buffer.from(base64, 'base64'));
+  },
+  async appendFile(path, base64) {
+    storedFiles.set(path, Buffer.concat([getBytes(path), Buffer.from(base64, 'base64')]));
   },
   async copyFile(sourcePath, destinationPath) {
     if (Platform.OS === 'ios' && storedFiles.has(destinationPath)) {

@@ -9,7 +9,7 @@ const METHOD_NAMES_BY_MODULE = {
   RNBootSplash: ['hide'],
   RNCCameraRoll: ['saveToCameraRoll', 'addListener', 'removeListeners'],
   RNCCameraRollPermission: ['addListener', 'removeListeners'],
-  RNDocumentPicker: ['pick', 'keepLocalCopy'],
+  RNDocumentPicker: ['pick'],
   RNHapticFeedback: ['trigger'],
   RNShare: ['open', 'isBase64File'],
   RNViewShot: ['captureRef', 'releaseCapture'],
