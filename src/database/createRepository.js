@@ -5,17 +5,23 @@ import { readCollections, readLapTimes } from './queries';
 import { runTransaction } from './runTransaction';
 import { TABLES } from './tables';
 
-function planReplacement(collections) {
-  const deletes = Object.values(TABLES)
-    .reverse()
-    .map(table => {
-      const hasBuiltIns = table.columns.some(column => column.field === 'builtIn');
-      return { sql: `DELETE FROM ${table.name}${hasBuiltIns ? ' WHERE built_in = 0' : ''}` };
-    });
+function planInserts(collections) {
   const changes = Object.entries(collections).flatMap(([collection, records]) =>
     records.filter(record => !record.builtIn).map(after => ({ collection, before: null, after })),
   );
-  return [...deletes, ...planStatements(changes)];
+  return planStatements(changes);
+}
+
+// A generator, so that the rows and statements of only one event exist at a time.
+function* planReplacement({ events = [], ...otherCollections }) {
+  for (const table of Object.values(TABLES).reverse()) {
+    const hasBuiltIns = table.columns.some(column => column.field === 'builtIn');
+    yield { sql: `DELETE FROM ${table.name}${hasBuiltIns ? ' WHERE built_in = 0' : ''}` };
+  }
+  yield* planInserts(otherCollections);
+  for (const eventData of events) {
+    yield* planInserts({ events: [eventData] });
+  }
 }
 
 /**
@@ -56,7 +62,10 @@ export function createRepository(databaseService) {
     saveChanges: changes =>
       runWithConnection(() => runTransaction(connection, planStatements(changes))),
 
-    /** Replaces everything except the built-in catalog items, in one transaction. */
+    /**
+     * Replaces everything except the built-in catalog items, in one transaction.
+     * `collections.events` can be any iterable; each event is written before the next is read.
+     */
     replaceAllData: collections =>
       runWithConnection(() => runTransaction(connection, planReplacement(collections))),
   };

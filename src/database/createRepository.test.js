@@ -22,6 +22,21 @@ async function listExecutedSql(database, operation) {
   return database.executedSql.slice(initialCount);
 }
 
+test('replaceAllData writes an event before it reads the next', async () => {
+  const { database, repository } = await createInMemoryRepository();
+  const insertCounts = [];
+  function* generateEvents() {
+    for (const eventData of [FINISHED_RACE, LIVE_RELAY]) {
+      insertCounts.push(database.executedSql.filter(sql => sql.includes('INTO events')).length);
+      yield eventData;
+    }
+  }
+
+  await repository.replaceAllData({ ...COLLECTIONS, events: generateEvents() });
+
+  expect(insertCounts).toEqual([0, 1]);
+});
+
 test.each(Object.keys(COLLECTIONS))('reads back the %s that it wrote, in order', async name => {
   const { database } = await createInMemoryRepository(COLLECTIONS);
 

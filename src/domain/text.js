@@ -31,6 +31,16 @@ export function compareNames(firstName, secondName) {
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
+// A UTF-16 code unit is one byte below U+0080, two below U+0800 or as a surrogate, otherwise three.
+export function countUtf8Bytes(text) {
+  const countCodeUnits = pattern => text.length - text.replace(pattern, '').length;
+  return (
+    text.length +
+    countCodeUnits(/[\u0080-\uFFFF]+/g) +
+    countCodeUnits(/[\u0800-\uD7FF\uE000-\uFFFF]+/g)
+  );
+}
+
 export function formatInteger(integer) {
   return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 }

@@ -5,11 +5,10 @@ import { countPlayers, isBeforeStart, usesLaps } from '../event';
 import { MAX_ENTRANTS, MAX_LAP_TIMES_PER_EVENT, MIN_ENTRANTS } from '../limits';
 import { reviseEvent } from '../reviseEvent';
 import { RuleError } from '../RuleError';
-import { summarizeLapTimes } from '../standings';
+import { MEDALS, summarizeLapTimes } from '../standings';
 import { formatInteger } from '../text';
 import { unpackLapTimes } from './packedEvent';
 import { isId } from './predicates';
-import { MEDALS } from './recordSchemas';
 
 // Every `event` here is a packed event whose types and references are already checked.
 

@@ -5,6 +5,7 @@ import pick from 'lodash/pick';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '../limits';
 import { RuleError } from '../RuleError';
 import { DEFAULT_SETTINGS, settingsSchema } from '../settings';
+import { countUtf8Bytes } from '../text';
 import { assertEventInvariants } from './assertEventInvariants';
 import { assertReferences } from './assertReferences';
 import { isTimestamp } from './predicates';
@@ -23,14 +24,6 @@ export const OVERSIZED_FILE_CAUSE = `The file is over the ${MAX_BACKUP_BYTES / B
 
 function mapCatalogItems(collections, mapItems) {
   return { ...collections, ...mapValues(pick(collections, COLLECTIONS_WITH_BUILT_INS), mapItems) };
-}
-
-function countUtf8Bytes(text) {
-  const countMatches = pattern => text.match(pattern)?.length ?? 0;
-  // A UTF-16 unit takes a second byte from U+0080, and a third from U+0800 unless it is a surrogate.
-  return (
-    text.length + countMatches(/[\u0080-\uFFFF]/g) + countMatches(/[\u0800-\uD7FF\uE000-\uFFFF]/g)
-  );
 }
 
 function parseJson(text) {

@@ -59,13 +59,14 @@ export function packEvent({ event, entrants }, lapTimesByEntrantId) {
   };
 }
 
-export function unpackEvent({ entrants, ...event }) {
+/** Returns event data. With `skipLapTimes`, each `lapTimes` is null, as it is after start-up. */
+export function unpackEvent({ entrants, ...event }, { skipLapTimes = false } = {}) {
   return {
     event,
     entrants: entrants.map(entrant => ({
       ...entrant,
       ...STOPPED_CLOCK,
-      lapTimes: unpackLapTimes(entrant.lapTimes),
+      lapTimes: skipLapTimes ? null : unpackLapTimes(entrant.lapTimes),
       scores: unpackScores(entrant.scores),
     })),
   };

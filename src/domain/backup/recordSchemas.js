@@ -18,6 +18,7 @@ import {
   MIN_ENTRANTS,
 } from '../limits';
 import { FINISH_STATUSES, RANKING_METHODS } from '../standingLabels';
+import { MEDALS } from '../standings';
 import {
   allowArrayOf,
   allowInteger,
@@ -36,8 +37,6 @@ import {
 // - `noun`: what a refusal calls the record, and `nameField`, whose value it quotes;
 // - `fields`: `[label, isValid]` by field name, where `label` is the organizer's word for the field;
 // - `lists`: the schema of each array of child records, by field name.
-
-export const MEDALS = ['gold', 'silver', 'bronze'];
 
 const ID_FIELD = ['identifier', isId];
 const CATALOG_NAME_FIELD = ['name', allowName(MAX_CATALOG_NAME_LENGTH)];

@@ -6,14 +6,18 @@ import { toastShown } from '../../store/toastSlice';
 import { selectCategories, selectModes, selectRoles } from '../catalog/catalogSlice';
 import { settingsReplaced } from '../settings/settingsSlice';
 
-function unloadLapTimes({ event, entrants }) {
-  return { event, entrants: entrants.map(entrant => ({ ...entrant, lapTimes: null })) };
+function* unpackEventsLazily(packedEvents) {
+  for (const packedEvent of packedEvents) {
+    yield unpackEvent(packedEvent);
+  }
 }
 
 async function replaceCollections(collections, { dispatch, repository }) {
-  await repository.replaceAllData(collections);
+  const packedEvents = collections.events;
+  await repository.replaceAllData({ ...collections, events: unpackEventsLazily(packedEvents) });
   // Reading the database back could fail after the commit and leave the old data in the store.
-  dispatch(collectionsLoaded({ ...collections, events: collections.events.map(unloadLapTimes) }));
+  const events = packedEvents.map(packedEvent => unpackEvent(packedEvent, { skipLapTimes: true }));
+  dispatch(collectionsLoaded({ ...collections, events }));
 }
 
 /** Settings are stored outside SQLite, so they cannot join its transaction. Resolves a boolean. */
@@ -52,13 +56,10 @@ function createEmptyCollections(state) {
 }
 
 /** Replaces all data and settings with a backup from pickBackup. */
-export const restoreBackup = createWriteThunk(({ collections, settings }, context) => {
-  const events = collections.events.map(unpackEvent);
-  return replaceData(
-    { collections: { ...collections, events }, settings, message: 'Backup restored' },
-    context,
-  );
-}, 'Couldn’t write the backup to this phone, so nothing was changed. Check that it has free space.');
+export const restoreBackup = createWriteThunk(
+  (backup, context) => replaceData({ ...backup, message: 'Backup restored' }, context),
+  'Couldn’t write the backup to this phone, so nothing was changed. Check that it has free space.',
+);
 
 export const eraseAllData = createWriteThunk((payload, context) => {
   const collections = createEmptyCollections(context.getState());
