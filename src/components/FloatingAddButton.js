@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createStylesHook } from '../theme/ThemeContext';
 import { GUTTER, radii } from '../theme/tokens';
 import { Icon } from './Icon';
+import { BOTTOM_BAR_HEIGHT, useBottomPadding } from './layout/useBottomPadding';
+import { useToastClearance } from './overlay/ToastOffsetContext';
 import { Touchable } from './Touchable';
 
 const SIZE = 56;
@@ -10,6 +13,8 @@ export const FLOATING_BUTTON_CLEARANCE = SIZE + GUTTER * 2;
 
 export function FloatingAddButton({ label, onPress }) {
   const styles = useStyles();
+  const topOffset = useBottomPadding() + BOTTOM_BAR_HEIGHT + GUTTER + SIZE;
+  useToastClearance(useIsFocused() ? topOffset : null);
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name="plus" size={28} color="onAccent" />

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { DeferredContent } from './DeferredContent';
 
+const OVERSCAN_DISTANCE = 250;
 // FlashList would otherwise scroll to follow a visible row when the list is filtered or reordered.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -16,6 +17,7 @@ export function VirtualList({ scrollResetKey, ...listProps }) {
     <DeferredContent>
       <FlashList
         ref={listRef}
+        drawDistance={OVERSCAN_DISTANCE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         {...listProps}

@@ -3,6 +3,7 @@ import { Animated, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { useIsKeyboardOpen } from '../components/layout/useIsKeyboardOpen';
 import { useAnimatedValue } from '../components/useAnimatedValue';
 import { createStylesHook } from '../theme/ThemeContext';
 import { radii, spacing } from '../theme/tokens';
@@ -58,6 +59,11 @@ function TabButton({ name, isSelected, onPress }) {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (isKeyboardOpen) {
+    return null;
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (

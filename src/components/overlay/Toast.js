@@ -6,7 +6,7 @@ import { GUTTER, lightColors, radii, spacing, TOUCH_TARGET } from '../../theme/t
 import { AppText } from '../AppText';
 import { Fill } from '../Fill';
 import { Icon } from '../Icon';
-import { useBottomPadding } from '../layout/useBottomPadding';
+import { BOTTOM_BAR_HEIGHT, useBottomPadding } from '../layout/useBottomPadding';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 import { useToastOffset } from './ToastOffsetContext';
@@ -17,7 +17,6 @@ const TONE_ICONS = {
   warning: 'alert',
   info: 'information',
 };
-const BOTTOM_BAR_HEIGHT = 66;
 
 /** The toast is light in both themes. Pressing its text dismisses it. */
 export function Toast({ message, detail, tone, actionLabel, onActionPress, onDismiss }) {

@@ -1,3 +1,4 @@
+import max from 'lodash/max';
 import { createContext, useContext, useEffect, useState } from 'react';
 
 const OffsetContext = createContext(null);
@@ -7,7 +8,9 @@ export function ToastOffsetProvider({ children }) {
   const [registrations, setRegistrations] = useState([]);
   return (
     <RegistrationContext value={setRegistrations}>
-      <OffsetContext value={registrations.at(-1)?.offset ?? null}>{children}</OffsetContext>
+      <OffsetContext value={max(registrations.map(({ offset }) => offset)) ?? null}>
+        {children}
+      </OffsetContext>
     </RegistrationContext>
   );
 }
@@ -26,7 +29,7 @@ export function useToastClearance(offset) {
   }, [offset, setRegistrations]);
 }
 
-/** Returns the most recently registered offset, or null. */
+/** Returns the largest registered offset, or null. */
 export function useToastOffset() {
   return useContext(OffsetContext);
 }
