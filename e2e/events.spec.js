@@ -94,6 +94,19 @@ test('acceptance 11: events sort by name and by date', async ({ page }) => {
   await expectVerticalOrder(['C', 'B', 'A'], name => getEventCard(page, name));
 });
 
+test('events sort by descending player count', async ({ page }) => {
+  const collections = mergeCollections(
+    buildEventCollections({ id: 'a', name: 'A', players: ['Mika'] }),
+    buildEventCollections({ id: 'b', name: 'B', players: PLAYERS }),
+  );
+  await openApp(page, { collections });
+  await openTab(page, 'Events');
+
+  await sortEvents(page, 'Participants');
+
+  await expectVerticalOrder(['B', 'A'], name => getEventCard(page, name));
+});
+
 test('acceptance 12: Delete is disabled while the event is live', async ({ page }) => {
   await openApp(page, { collections: buildEventCollections({ players: PLAYERS, status: 'live' }) });
   await openEvent(page, 'Friday Kart Cup');

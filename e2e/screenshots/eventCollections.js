@@ -86,6 +86,17 @@ export const SEASON_COLLECTIONS = mergeCollections(
   }),
 );
 
+export const LIVE_HEAT_COLLECTIONS = mergeCollections(
+  ...[...'ABCDE'].map(letter =>
+    buildEventCollections({
+      id: `heat-${letter}`,
+      name: `Heat ${letter}`,
+      status: 'live',
+      teams: TEAMS,
+    }),
+  ),
+);
+
 const LONGEST_EVENT_OPTIONS = {
   name: LONGEST_EVENT_NAME,
   categoryId: 'long-category',

@@ -4,6 +4,7 @@ import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 import {
   FINISHED_EVENT_COLLECTIONS,
+  LIVE_HEAT_COLLECTIONS,
   LONGEST_EVENT_NAME,
   LONGEST_NAME_COLLECTIONS,
   SEASON_COLLECTIONS,
@@ -49,6 +50,13 @@ test('Home and Events with events in every status', async ({ page }) => {
   await captureScreen(page, 'events-past');
   await tapButton(page, /^Sort by/);
   await captureScreen(page, 'events-sort');
+});
+
+test('Home and Events with five live events', async ({ page }) => {
+  await openApp(page, { collections: LIVE_HEAT_COLLECTIONS });
+  await captureScreen(page, 'home-many-live');
+  await tapButton(page, '2 more live events');
+  await captureScreen(page, 'events-many-live');
 });
 
 test('Event Detail before the start', async ({ page }) => {

@@ -1,8 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
+import { listSegmentEvents } from '../../domain/eventList';
 import { selectCategory, selectMode } from '../catalog/catalogSlice';
 import { selectEntrants } from '../timing/entrantsSlice';
 import { selectEvents } from './eventsSlice';
+
+/** Takes `(state, options)`, with the options of listSegmentEvents. */
+export const selectSegmentEvents = createSelector(
+  [
+    selectEvents,
+    (state, options) => options.segment,
+    (state, options) => options.now,
+    (state, options) => options.sortKey,
+  ],
+  (events, segment, now, sortKey) => listSegmentEvents(events, { segment, now, sortKey }),
+);
 
 /** Returns the live events, latest start first. */
 export const selectLiveEvents = createSelector([selectEvents], events =>

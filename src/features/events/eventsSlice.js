@@ -6,9 +6,11 @@ import { selectEntrants } from '../timing/entrantsSlice';
 
 export const eventsReducer = createCollectionReducer('events', eventData => eventData.event);
 
-export const { selectAll: selectEvents, selectById: selectEvent } = collectionAdapter.getSelectors(
-  state => state.events,
-);
+export const {
+  selectAll: selectEvents,
+  selectById: selectEvent,
+  selectTotal: selectEventCount,
+} = collectionAdapter.getSelectors(state => state.events);
 
 /** Returns `{ event, entrants }` for a thunk. Lap times may be unloaded; see loadEventData. */
 export function getEventData(state, eventId) {

@@ -1,8 +1,19 @@
+import { isBeforeStart } from '../../domain/event';
 import { formatGap } from '../../domain/standingLabels';
 import { hasManualOrder, hasRankingValue, isRanked } from '../../domain/standings';
+import { selectSegmentEvents } from '../events/eventSelectors';
 import { selectStandings } from '../timing/standingsSelectors';
 
 const LEADER_COUNT = 3;
+
+export function selectUpcomingCount(state, now) {
+  return selectSegmentEvents(state, { segment: 'upcoming', now }).length;
+}
+
+/** Returns the next event to start. A live event can still be upcoming, but it has its own card. */
+export function selectNextEvent(state, now) {
+  return selectSegmentEvents(state, { segment: 'upcoming', now }).find(isBeforeStart);
+}
 
 /**
  * Returns what the live card shows of the top three, omitting entrants whom nothing ranks yet.

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { memo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { LiveChip } from '../../../components/LiveChip';
@@ -11,36 +12,40 @@ const ROW_HEIGHT = 46;
 // The half row shows that the list scrolls.
 const MAX_VISIBLE_ROWS = 2.5;
 
-export function PinnedLiveEvents() {
+const LiveEventRow = memo(function LiveEventRow({ event }) {
   const navigation = useNavigation();
-  const liveEvents = useSelector(selectLiveEvents);
+  return (
+    <Card
+      isHighlighted
+      accessibilityLabel={`Resume ${event.name}`}
+      onPress={() => navigation.navigate('LiveControl', { eventId: event.id })}
+      contentStyle={styles.row}
+    >
+      <LiveChip />
+      <AppText variant="subtitle" numberOfLines={1} style={styles.name}>
+        {event.name}
+      </AppText>
+      <AppText weight="semiBold" color="accentText">
+        Resume
+      </AppText>
+    </Card>
+  );
+});
+
+export function PinnedLiveEvents() {
+  const liveEvents = useSelector(selectLiveEvents, shallowEqual);
   if (liveEvents.length === 0) {
     return null;
   }
+  // Unlike VirtualList, a FlatList takes the height of its rows.
   return (
-    <ScrollView
+    <FlatList
+      data={liveEvents}
+      renderItem={({ item }) => <LiveEventRow event={item} />}
       alwaysBounceVertical={false}
       style={styles.list}
       contentContainerStyle={styles.content}
-    >
-      {liveEvents.map(event => (
-        <Card
-          key={event.id}
-          isHighlighted
-          accessibilityLabel={`Resume ${event.name}`}
-          onPress={() => navigation.navigate('LiveControl', { eventId: event.id })}
-          contentStyle={styles.row}
-        >
-          <LiveChip />
-          <AppText variant="subtitle" numberOfLines={1} style={styles.name}>
-            {event.name}
-          </AppText>
-          <AppText weight="semiBold" color="accentText">
-            Resume
-          </AppText>
-        </Card>
-      ))}
-    </ScrollView>
+    />
   );
 }
 

@@ -28,9 +28,12 @@ function getNameVariant(name, isCompact) {
   return isCompact ? 'title' : 'headline';
 }
 
+function CoverStatusBar() {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
 export function EventDetailHeader({ event }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { formatDateTime } = useDateFormats();
   const category = useSelector(state => selectCategory(state, event.categoryId));
@@ -54,7 +57,7 @@ export function EventDetailHeader({ event }) {
       iconSize={isCompact ? 120 : 150}
       style={[styles.cover, { paddingTop: insets.top + spacing.sm }]}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <CoverStatusBar />
       <Row gap={10}>
         <IconButton variant="cover" icon="chevron-left" label="Back" onPress={navigation.goBack} />
         <Fill>{isCompact && statusLabels}</Fill>

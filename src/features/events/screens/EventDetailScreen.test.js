@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { buildEventCollections, buildLapTimes, EVENT_ID } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 
 const TIMING = { Zoë: { lapTimes: buildLapTimes([67_000]) } };
 
@@ -94,6 +95,25 @@ test('declining the Delete confirmation keeps the event', async () => {
   await pressButtons(user, 'Event options', /^Delete event/, 'Keep event');
 
   expect(screen.getByRole('heading', { name: 'Friday Kart Cup' })).toBeOnTheScreen();
+});
+
+test('saving an edit returns to Event Detail with a toast', async () => {
+  const { user } = await renderDetail();
+
+  await pressButtons(user, 'Edit event', 'Increase rounds', 'Save event');
+
+  expect(await screen.findByText('2 rounds × 3 laps')).toBeOnTheScreen();
+  expect(screen.getByText('Event saved')).toBeOnTheScreen();
+});
+
+test('Retry opens the editor after the lap times failed to load', async () => {
+  silenceErrorLog();
+  const { user, services } = await renderDetail({ status: 'cancelled' });
+  services.database.injectFailure();
+
+  await pressButtons(user, 'Edit event', 'Retry');
+
+  expect(await findButton('Save event')).toBeOnTheScreen();
 });
 
 test('closing the editor of a duplicate shows the copy', async () => {

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Fill } from '../../../components/Fill';
@@ -8,13 +8,13 @@ import { FloatingAddButton } from '../../../components/FloatingAddButton';
 import { Screen } from '../../../components/layout/Screen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { listSegmentEvents } from '../../../domain/eventList';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { useNow } from '../../shell/useNow';
 import { EventList } from '../components/EventList';
 import { EventSortMenu } from '../components/EventSortMenu';
 import { PinnedLiveEvents } from '../components/PinnedLiveEvents';
-import { selectEvents } from '../eventsSlice';
+import { selectSegmentEvents } from '../eventSelectors';
+import { selectEventCount } from '../eventsSlice';
 
 const SEGMENTS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -43,10 +43,10 @@ export function EventsScreen({ navigation, route }) {
   const segment = route.params?.segment ?? 'upcoming';
   const [sortKey, setSortKey] = useState('date');
   const now = useNow();
-  const events = useSelector(selectEvents);
-  const segmentEvents = useMemo(
-    () => listSegmentEvents(events, { segment, sortKey, now }),
-    [events, segment, sortKey, now],
+  const hasEvents = useSelector(state => selectEventCount(state) > 0);
+  const segmentEvents = useSelector(
+    state => selectSegmentEvents(state, { segment, sortKey, now }),
+    shallowEqual,
   );
 
   const openEditor = () => navigation.navigate('EventEditor');
@@ -54,7 +54,7 @@ export function EventsScreen({ navigation, route }) {
   return (
     <Screen>
       <TabHeader title="Events">
-        {events.length > 0 && <EventSortMenu sortKey={sortKey} onChange={setSortKey} />}
+        {hasEvents && <EventSortMenu sortKey={sortKey} onChange={setSortKey} />}
       </TabHeader>
       <PinnedLiveEvents />
       <SegmentedControl
@@ -65,7 +65,7 @@ export function EventsScreen({ navigation, route }) {
       />
       <Fill testID={`${segment}-events`}>
         {segmentEvents.length === 0 ? (
-          <EmptyState {...getEmptyStateProps(segment, events.length > 0)}>
+          <EmptyState {...getEmptyStateProps(segment, hasEvents)}>
             <Button label="New event" icon="plus" onPress={openEditor} />
           </EmptyState>
         ) : (

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildEventCollections, buildLapTimes, mergeCollections } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-import { MS_PER_HOUR } from '../../../domain/lapTime';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/lapTime';
 
 const PLAYERS = ['Mika', 'Zoë'];
 
@@ -71,6 +71,25 @@ test('an event whose start passed in the background leaves Upcoming on foregroun
   await emitForegroundEvent();
 
   expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
+});
+
+test('an event whose start passes leaves Upcoming on the next minute', async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  const { services } = await renderSegment('Upcoming', { collections: buildEventCollections() });
+  const minuteTimers = setIntervalSpy.mock.calls.filter(([, delayMs]) => delayMs === MS_PER_MINUTE);
+
+  services.clock.advanceTime(MS_PER_HOUR);
+  await act(async () => minuteTimers.forEach(([callback]) => callback()));
+
+  expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
+});
+
+test('the floating add button opens Event Editor', async () => {
+  const { user } = await renderSegment('Upcoming', { collections: buildEventCollections() });
+
+  await user.press(getButton('New event'));
+
+  expect(getButton('Save event')).toBeOnTheScreen();
 });
 
 test('mounts fewer than 30 cards for 200 events', async () => {

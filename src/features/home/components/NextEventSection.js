@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyStateContent } from '../../../components/EmptyState';
 import { Row } from '../../../components/Row';
-import { isBeforeStart } from '../../../domain/event';
 import { spacing } from '../../../theme/tokens';
 import { EventCard } from '../../events/components/EventCard';
+import { selectNextEvent, selectUpcomingCount } from '../homeSelectors';
 
-/** The next event to start. A live event can still be upcoming, but it has its own card. */
-export function NextEventSection({ upcomingEvents }) {
+export function NextEventSection({ now }) {
   const navigation = useNavigation();
-  const nextEvent = upcomingEvents.find(isBeforeStart);
-  const hasUpcomingEvents = upcomingEvents.length > 0;
+  const nextEvent = useSelector(state => selectNextEvent(state, now));
+  const hasUpcomingEvents = useSelector(state => selectUpcomingCount(state, now) > 0);
   return (
     <>
       <Row style={styles.header}>

@@ -9,6 +9,7 @@ import { createStylesHook } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
 import { selectParticipantCount } from '../../participants/participantsSlice';
 import { selectTeamCount } from '../../teams/teamsSlice';
+import { selectUpcomingCount } from '../homeSelectors';
 
 function StatButton({ count, singularLabel, onPress }) {
   const styles = useStyles();
@@ -29,9 +30,10 @@ function StatButton({ count, singularLabel, onPress }) {
   );
 }
 
-export function StatsCard({ upcomingCount }) {
+export function StatsCard({ now }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const upcomingCount = useSelector(state => selectUpcomingCount(state, now));
   const participantCount = useSelector(selectParticipantCount);
   const teamCount = useSelector(selectTeamCount);
   return (

@@ -71,6 +71,19 @@ test('an event started ahead of startsAt is not repeated under Next up', async (
   expect(screen.getByText('Nothing else coming up')).toBeOnTheScreen();
 });
 
+test('shows 3 of 5 live events and counts the rest', async () => {
+  const collections = mergeCollections(
+    ...[...'abcde'].map(id =>
+      buildEventCollections({ id, status: 'live', players: ['Mika', 'Zoë'] }),
+    ),
+  );
+
+  await renderApp({ collections });
+
+  expect(screen.getAllByRole('button', { name: /^Resume/ })).toHaveLength(3);
+  expect(getButton('2 more live events')).toBeOnTheScreen();
+});
+
 test('Resume opens Live Control', async () => {
   const { user } = await renderApp({ collections: LIVE_COLLECTIONS });
 
