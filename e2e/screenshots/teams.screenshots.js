@@ -56,7 +56,7 @@ test('Teams with data', async ({ page }) => {
 
   await getField(page, 'Search teams').fill('Falcons');
   await captureScreen(page, 'teams-no-match');
-  await tapButton(page, 'Show all teams');
+  await tapButton(page, 'Show all');
 
   await openTeam(page, 'Apex Drifters');
   await captureScreen(page, 'team-editor-full');

@@ -1,11 +1,11 @@
 import orderBy from 'lodash/orderBy';
 import { countPlayers, isUpcoming } from './event';
-import { compareNames } from './text';
+import { sortByName } from './text';
 
 // Each sort is stable and receives the events in date order, which therefore breaks its ties.
 const SORT_FUNCTIONS = {
   date: events => events,
-  name: events => [...events].sort((first, second) => compareNames(first.name, second.name)),
+  name: sortByName,
   playerCount: events => orderBy(events, countPlayers, 'desc'),
 };
 

@@ -17,9 +17,11 @@ export function hasReference(event, reference) {
     : event.roster.some(member => matchesReference(member, reference));
 }
 
-/** Returns the live event, among event records, that blocks deleting the participant or team. */
-export function findBlockingEvent(events, reference) {
-  return events.find(event => event.status === 'live' && hasReference(event, reference));
+/** Returns why one of `events`, being live, blocks deleting the participant or team, or null. */
+export function findLiveEventRefusal(events, reference) {
+  const liveEvent = events.find(event => event.status === 'live' && hasReference(event, reference));
+  const noun = reference.teamId ? 'team' : 'participant';
+  return liveEvent ? `You can’t delete this ${noun} while ${liveEvent.name} is live` : null;
 }
 
 function listReferringEvents(eventDataList, reference) {
@@ -59,13 +61,12 @@ function detachReference(eventData, reference, directory) {
 /** Returns `[{ before, after }]` that remove a deleted record from every event, unless one is live. */
 export function detachReferences(eventDataList, reference, directory) {
   const referringEvents = listReferringEvents(eventDataList, reference);
-  const liveEvent = findBlockingEvent(
+  const refusal = findLiveEventRefusal(
     referringEvents.map(({ event }) => event),
     reference,
   );
-  if (liveEvent) {
-    const noun = reference.teamId ? 'team' : 'participant';
-    throw new RuleError(`You can’t delete this ${noun} while ${liveEvent.name} is live`);
+  if (refusal) {
+    throw new RuleError(refusal);
   }
   return referringEvents.map(before => ({
     before,

@@ -25,6 +25,10 @@ export function createParticipant(id, fields) {
   return { id, ...participantSchema.validateSync(fields, { stripUnknown: true }) };
 }
 
+export function getParticipantSearchText({ displayName, gamerTag }) {
+  return `${displayName} ${gamerTag}`;
+}
+
 // findNamesakes scans every participant per keystroke, so each immutable record's key is cached.
 const nameKeysByParticipant = new WeakMap();
 

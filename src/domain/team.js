@@ -1,11 +1,12 @@
 import countBy from 'lodash/countBy';
 import minBy from 'lodash/minBy';
+import orderBy from 'lodash/orderBy';
 import { array, object, string } from 'yup';
 import { CAPTAIN_ROLE_ID } from './catalog';
 import { MAX_TEAM_NAME_LENGTH, MAX_TEAM_TAG_LENGTH } from './limits';
 import { createUniqueNameSchema } from './nameSchema';
 import { PALETTE } from './palette';
-import { compareNames, toSearchKey } from './text';
+import { sortByName } from './text';
 import { validateFields } from './validateFields';
 
 const SUGGESTED_TAG_LENGTH = 3;
@@ -59,18 +60,9 @@ export function findCaptainId(members) {
 
 /** Sorts by `sortKey`, 'name' or 'size'. Teams of equal size are in name order in both directions. */
 export function sortTeams(teams, { sortKey, isDescending }) {
-  const direction = isDescending ? -1 : 1;
-  return [...teams].sort((first, second) => {
-    if (sortKey === 'name') {
-      return direction * compareNames(first.name, second.name);
-    }
-    const sizeDifference = first.members.length - second.members.length;
-    return direction * sizeDifference || compareNames(first.name, second.name);
-  });
-}
-
-/** Returns the teams whose name contains `query`, ignoring case and accents. */
-export function searchTeams(teams, query) {
-  const queryKey = toSearchKey(query);
-  return teams.filter(team => toSearchKey(team.name).includes(queryKey));
+  const teamsByName = sortByName(teams);
+  if (sortKey === 'size') {
+    return orderBy(teamsByName, team => team.members.length, isDescending ? 'desc' : 'asc');
+  }
+  return isDescending ? teamsByName.reverse() : teamsByName;
 }

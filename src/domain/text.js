@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr';
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
 
 const SORT_NUMBER_LENGTH = 12;
 
@@ -24,11 +25,9 @@ const toSortKey = memoize(name =>
   toSearchKey(name).replace(/\d+/g, digits => digits.padStart(SORT_NUMBER_LENGTH, '0')),
 );
 
-/** Orders names ignoring case and accents, with "Team 2" before "Team 10". */
-export function compareNames(firstName, secondName) {
-  const firstKey = toSortKey(firstName);
-  const secondKey = toSortKey(secondName);
-  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+/** Returns `items` sorted by `getName(item)`, ignoring case and accents: "team 2" before "Team 10". */
+export function sortByName(items, getName = item => item.name) {
+  return sortBy(items, item => toSortKey(getName(item)));
 }
 
 // A UTF-16 code unit is one byte below U+0080, two below U+0800 or as a surrogate, otherwise three.

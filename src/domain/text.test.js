@@ -1,7 +1,21 @@
-import { compareNames, formatCount, formatNameList, toNameKey, toSearchKey } from './text';
+import {
+  filterByQuery,
+  formatCount,
+  formatNameList,
+  sortByName,
+  toNameKey,
+  toSearchKey,
+} from './text';
 
-test('compareNames sorts numbers by value', () => {
-  expect(['Team 10', 'team 2'].sort(compareNames)).toEqual(['team 2', 'Team 10']);
+test('sortByName sorts numbers by value', () => {
+  expect(sortByName(['Team 10', 'team 2'], String)).toEqual(['team 2', 'Team 10']);
+});
+
+test('filterByQuery ignores case and accents', () => {
+  expect(filterByQuery(['Rápidos', 'Nova RACING', 'Volt'], 'ra', String)).toEqual([
+    'Rápidos',
+    'Nova RACING',
+  ]);
 });
 
 test('toNameKey ignores case and surplus spaces', () => {

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareNames, toSearchKey } from '../../domain/text';
+import { sortByName } from '../../domain/text';
 import { collectionAdapter, createCollectionReducer } from '../../store/createCollectionReducer';
 
 export const participantsReducer = createCollectionReducer('participants');
@@ -16,12 +16,6 @@ export function selectLatestParticipantId(state) {
   return state.participants.ids.at(-1);
 }
 
-/** Returns `[{ participant, searchKey }]` sorted by name. The key covers name and gamer tag. */
-export const selectParticipantSearchIndex = createSelector([selectParticipants], participants =>
-  [...participants]
-    .sort((first, second) => compareNames(first.displayName, second.displayName))
-    .map(participant => ({
-      participant,
-      searchKey: toSearchKey(`${participant.displayName} ${participant.gamerTag}`),
-    })),
+export const selectSortedParticipants = createSelector([selectParticipants], participants =>
+  sortByName(participants, participant => participant.displayName),
 );

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import { isPlayer } from '../../domain/event';
-import { compareNames } from '../../domain/text';
+import { sortByName } from '../../domain/text';
 import { selectEvent } from '../events/eventsSlice';
 import { selectParticipantsById } from '../participants/participantsSlice';
 import { selectTeams, selectTeamsById } from '../teams/teamsSlice';
@@ -35,9 +35,7 @@ export const selectUnlinkedTeams = createSelector(
   [selectTeamIds, selectTeams],
   (teamIds, teams) => {
     const linkedIds = new Set(teamIds);
-    return teams
-      .filter(team => !linkedIds.has(team.id))
-      .sort((first, second) => compareNames(first.name, second.name));
+    return sortByName(teams.filter(team => !linkedIds.has(team.id)));
   },
 );
 

@@ -1,10 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
-import { findBlockingEvent } from '../../../domain/eventReferences';
-import { spacing } from '../../../theme/tokens';
+import { findLiveEventRefusal } from '../../../domain/eventReferences';
 import { selectParticipantEvents } from '../participantSelectors';
 import { deleteParticipant } from '../participantThunks';
 
@@ -13,7 +10,7 @@ export function DeleteParticipantButton({ participant, onDeleted }) {
   const dispatch = useDispatch();
   const { confirmAction } = useDialogs();
   const events = useSelector(state => selectParticipantEvents(state, participantId));
-  const blockingEvent = findBlockingEvent(events, { participantId });
+  const refusal = findLiveEventRefusal(events, { participantId });
 
   async function handlePress() {
     const isConfirmed = await confirmAction({
@@ -32,24 +29,5 @@ export function DeleteParticipantButton({ participant, onDeleted }) {
     }
   }
 
-  return (
-    <View style={styles.container}>
-      <Button
-        label="Delete participant"
-        icon="trash-can-outline"
-        variant="destructive"
-        isDisabled={blockingEvent !== undefined}
-        onPress={handlePress}
-      />
-      {blockingEvent && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          You can’t delete them while {blockingEvent.name} is live.
-        </AppText>
-      )}
-    </View>
-  );
+  return <DeleteButton label="Delete participant" refusal={refusal} onPress={handlePress} />;
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-});

@@ -17,6 +17,7 @@ export function NameFields({ control, participantId }) {
         control={control}
         name="displayName"
         label="Display name"
+        placeholder="Shown on rosters and results"
         hint={hasNamesake && NAMESAKE_HINT}
         autoFocus={!participantId}
         autoCapitalize="words"
@@ -26,6 +27,7 @@ export function NameFields({ control, participantId }) {
         control={control}
         name="gamerTag"
         label="Gamer tag (optional)"
+        placeholder="Their name in the game"
         autoCapitalize="none"
         autoCorrect={false}
       />

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/form/FormField';
 import { ActionBar } from '../../../components/layout/ActionBar';
@@ -83,9 +84,17 @@ export function ParticipantEditorScreen({ navigation, route }) {
           control={control}
           name="contactNote"
           label="Contact note (optional)"
+          placeholder="Phone, Discord or a reminder"
           hint="Only for you. It never appears in an invite, screenshot or report."
           multiline
         />
+        {!event && (
+          <Banner
+            tone="info"
+            icon="information-outline"
+            message="Roles and team are chosen for each event, on its roster."
+          />
+        )}
         {participant && (
           <DeleteParticipantButton participant={participant} onDeleted={closeEditor} />
         )}

@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
-import { EmptyState, EmptyStateContent } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/EmptyState';
 import { Fill } from '../../../components/Fill';
 import {
   FLOATING_BUTTON_CLEARANCE,
@@ -13,27 +13,28 @@ import {
 import { SearchField } from '../../../components/form/SearchField';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { NoMatchState } from '../../../components/NoMatchState';
+import { useSearch } from '../../../components/useSearch';
+import { getParticipantSearchText } from '../../../domain/participant';
 import { formatCount } from '../../../domain/text';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { ParticipantRow } from '../components/ParticipantRow';
 import { selectTeamNamesByParticipantId } from '../participantSelectors';
-import { selectParticipantCount } from '../participantsSlice';
-import { useParticipantSearch } from '../useParticipantSearch';
+import { selectSortedParticipants } from '../participantsSlice';
 
 const getParticipantId = participant => participant.id;
 
 export function ParticipantsScreen({ navigation }) {
   const insets = useSafeAreaInsets();
-  const participantCount = useSelector(selectParticipantCount);
+  const participants = useSelector(selectSortedParticipants);
   const teamNamesById = useSelector(selectTeamNamesByParticipantId);
-  const [query, setQuery] = useState('');
-  const matches = useParticipantSearch(query);
+  const { query, setQuery, matches } = useSearch(participants, getParticipantSearchText);
   const openEditor = useCallback(
     participantId => navigation.navigate('ParticipantEditor', { participantId }),
     [navigation],
   );
 
-  if (participantCount === 0) {
+  if (participants.length === 0) {
     return (
       <Screen>
         <ScreenHeader title="Participants" onBack={navigation.goBack} />
@@ -52,7 +53,7 @@ export function ParticipantsScreen({ navigation }) {
     <Screen>
       <ScreenHeader
         title="Participants"
-        subtitle={formatCount(participantCount, 'person', 'people')}
+        subtitle={formatCount(participants.length, 'person', 'people')}
         onBack={navigation.goBack}
       />
       <SearchField
@@ -74,15 +75,7 @@ export function ParticipantsScreen({ navigation }) {
             />
           )}
           contentStyle={styles.listContent}
-          emptyState={
-            <EmptyStateContent
-              icon="account-search-outline"
-              title="No match"
-              message={`No name or gamer tag matches “${query.trim()}”.`}
-            >
-              <Button label="Show everyone" variant="secondary" onPress={() => setQuery('')} />
-            </EmptyStateContent>
-          }
+          emptyState={<NoMatchState query={query} onClear={() => setQuery('')} />}
         />
         <FloatingAddButton label="New participant" onPress={openEditor} />
       </Fill>

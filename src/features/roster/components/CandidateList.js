@@ -1,34 +1,43 @@
 import keyBy from 'lodash/keyBy';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CardList } from '../../../components/CardList';
 import { EmptyStateContent } from '../../../components/EmptyState';
-import { selectParticipants, selectParticipantsById } from '../../participants/participantsSlice';
-import { useParticipantSearch } from '../../participants/useParticipantSearch';
+import { getParticipantSearchText } from '../../../domain/participant';
+import { filterByQuery } from '../../../domain/text';
+import {
+  selectParticipants,
+  selectParticipantsById,
+  selectSortedParticipants,
+} from '../../participants/participantsSlice';
 import { CandidateRow } from './CandidateRow';
 import { MemberSheet } from './MemberSheet';
 
 const getParticipantId = participant => participant.id;
 
-/** Returns the matches by name. Without a query, those created since mounting lead, newest first. */
+/** Returns the matches: those created since mounting, newest first, and then the others by name. */
 function useCandidates(query) {
-  const matches = useParticipantSearch(query);
   const participants = useSelector(selectParticipants);
+  const sortedParticipants = useSelector(selectSortedParticipants);
   const [initialParticipantsById] = useState(useSelector(selectParticipantsById));
-  return useMemo(() => {
-    if (query !== '') {
-      return matches;
-    }
-    return [
+  const candidates = useMemo(
+    () => [
       ...participants.filter(({ id }) => !initialParticipantsById[id]).reverse(),
-      ...matches.filter(({ id }) => initialParticipantsById[id]),
-    ];
-  }, [initialParticipantsById, matches, participants, query]);
+      ...sortedParticipants.filter(({ id }) => initialParticipantsById[id]),
+    ],
+    [initialParticipantsById, participants, sortedParticipants],
+  );
+  return useMemo(
+    () => filterByQuery(candidates, query, getParticipantSearchText),
+    [candidates, query],
+  );
 }
 
 /** The saved participants. A tap adds one to the roster, or opens the sheet of one already on it. */
 export function CandidateList({ event, query, header, onAddPress }) {
-  const candidates = useCandidates(query);
+  // The rows follow in a later render, so that mounting them never delays the next keystroke.
+  const deferredQuery = useDeferredValue(query);
+  const candidates = useCandidates(deferredQuery);
   const membersById = useMemo(() => keyBy(event.roster, 'participantId'), [event.roster]);
   const [openParticipantId, setOpenParticipantId] = useState(null);
 

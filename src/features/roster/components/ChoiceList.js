@@ -1,19 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardList } from '../../../components/CardList';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { SearchField } from '../../../components/form/SearchField';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { useSearch } from '../../../components/useSearch';
 import { spacing } from '../../../theme/tokens';
-import { useSearch } from '../useSearch';
 
 const ROW_HEIGHT = 60;
 const MAX_VISIBLE_ROWS = 8.5;
-
-const MARK_ICONS = {
-  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
-  radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },
-};
 
 const getChoiceKey = choice => String(choice.id);
 const getChoiceText = choice => `${choice.title} ${choice.subtitle}`;
@@ -26,19 +20,11 @@ export function ChoiceList({ choices, selectedIds, onPress, searchLabel, role = 
   const { query, setQuery, matches, isSearchable } = useSearch(choices, getChoiceText);
 
   function renderRow({ id, ...rowProps }) {
-    const isSelected = selectedIds.includes(id);
     return (
-      <ListRow
+      <ChoiceRow
         {...rowProps}
         role={role}
-        aria-checked={isSelected}
-        trailing={
-          <Icon
-            name={MARK_ICONS[role][isSelected ? 'selected' : 'unselected']}
-            size={24}
-            color={isSelected ? 'accentText' : 'textMuted'}
-          />
-        }
+        isSelected={selectedIds.includes(id)}
         onPress={() => onPress(id)}
       />
     );

@@ -23,10 +23,9 @@ function describeEmptyTab(event, hasUnlinkedTeams) {
   if (isClosed(event)) {
     return `This event is ${event.status}, and no team is linked to it.`;
   }
-  const nextStep = hasUnlinkedTeams
-    ? 'Link a team and its members join the roster.'
-    : 'Create a team, then link it here.';
-  return `${event.entrantType === 'team' ? 'Teams compete in this event.' : 'Teams are optional in this event.'} ${nextStep}`;
+  const teamsRule = event.entrantType === 'team' ? 'compete' : 'are optional';
+  const verb = hasUnlinkedTeams ? 'Link' : 'Create';
+  return `Teams ${teamsRule} in this event. ${verb} a team and its members join the roster.`;
 }
 
 export function EventTeamsTab({ eventId }) {
@@ -42,7 +41,7 @@ export function EventTeamsTab({ eventId }) {
   }
 
   const closeSheet = () => setSheet(null);
-  const openTeamEditor = () => navigation.navigate('TeamEditor');
+  const openTeamEditor = () => navigation.navigate('TeamEditor', { eventId });
   const addButtonProps = hasUnlinkedTeams
     ? { label: 'Link teams', icon: 'link-variant', onPress: () => setSheet({ type: 'link' }) }
     : { label: 'New team', icon: 'plus', onPress: openTeamEditor };
@@ -80,7 +79,7 @@ export function EventTeamsTab({ eventId }) {
                 title={formatCount(entries.length, 'team')}
                 caption={isTeamEvent ? 'Teams compete' : 'Players compete in team colours'}
               >
-                <Button {...addButtonProps} variant="secondary" isCompact />
+                {!isClosed(event) && <Button {...addButtonProps} variant="secondary" isCompact />}
               </TabSummary>
               {needsTeams && unassignedCount > 0 && (
                 <Banner

@@ -13,12 +13,21 @@ async function renderTeamsTab(options) {
   return { user };
 }
 
-test('opens Team Editor from the empty state when no team exists', async () => {
+test('a team created from the empty state is linked to the event', async () => {
   const { user } = await renderTeamsTab();
-
   await user.press(getButton('New team'));
+  await user.paste(screen.getByLabelText('Name'), 'Volt');
 
-  expect(getButton('Save team')).toBeOnTheScreen();
+  await user.press(getButton('Save team'));
+
+  expect(await screen.findByRole('heading', { name: '1 team' })).toBeOnTheScreen();
+});
+
+test('a cancelled event does not offer a new team', async () => {
+  await renderTeamsTab({ status: 'cancelled', teams: { Apex: ['Mika'], Nova: ['Ines'] } });
+
+  expect(screen.getByRole('heading', { name: '2 teams' })).toBeOnTheScreen();
+  expect(screen.queryByText('New team')).not.toBeOnTheScreen();
 });
 
 test('flags a team without a player in a team event', async () => {

@@ -91,12 +91,14 @@ export function MemberSheet({ event, participantId, onClose }) {
           onPress={handleRemovePress}
         />
       </Row>
-      <Button
-        label={member.inviteStatus === 'none' ? 'Send invite' : 'Send invite again'}
-        icon="send-outline"
-        variant={member.inviteStatus === 'none' && !isClosed(event) ? 'primary' : 'secondary'}
-        onPress={() => sendInvite(participantId)}
-      />
+      {!isClosed(event) && (
+        <Button
+          label={member.inviteStatus === 'none' ? 'Send invite' : 'Send invite again'}
+          icon="send-outline"
+          variant={member.inviteStatus === 'none' ? 'primary' : 'secondary'}
+          onPress={() => sendInvite(participantId)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import xor from 'lodash/xor';
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { GUTTER, spacing } from '../../../theme/tokens';
@@ -7,7 +8,7 @@ import { RoleChoices } from './RoleChoices';
 import { TeamSelect } from './TeamSelect';
 
 /** The roles and team given to each participant added next. `options` is `{ roleIds, teamId }`. */
-export function NewMemberOptions({ eventId, options, onChange }) {
+export const NewMemberOptions = memo(function NewMemberOptions({ eventId, options, onChange }) {
   const hasTeams = useSelector(state => selectTeamCount(state) > 0);
   return (
     <ScrollView
@@ -30,7 +31,7 @@ export function NewMemberOptions({ eventId, options, onChange }) {
       />
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -GUTTER },

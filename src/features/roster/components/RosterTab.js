@@ -3,18 +3,20 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
-import { EmptyState, EmptyStateContent } from '../../../components/EmptyState';
+import { EmptyState } from '../../../components/EmptyState';
 import { Fill } from '../../../components/Fill';
 import { SearchField } from '../../../components/form/SearchField';
 import { IconButton } from '../../../components/IconButton';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { Row } from '../../../components/Row';
+import { useSearch } from '../../../components/useSearch';
 import { isClosed } from '../../../domain/event';
 import { formatPlayerCount } from '../../../domain/eventLabels';
 import { formatRoleCounts } from '../../../domain/rosterLabels';
 import { selectEventRoles } from '../../catalog/catalogSlice';
 import { selectEvent } from '../../events/eventsSlice';
 import { selectRosterEntries } from '../rosterSelectors';
-import { useSearch } from '../useSearch';
+
 import { useSendInvite } from '../useSendInvite';
 import { MemberSheet } from './MemberSheet';
 import { RosterRow } from './RosterRow';
@@ -109,15 +111,7 @@ export function RosterTab({ eventId }) {
             )}
           </>
         }
-        emptyState={
-          <EmptyStateContent
-            icon="account-search-outline"
-            title="No match"
-            message={`Nobody on the roster matches “${query.trim()}”.`}
-          >
-            <Button label="Show everyone" variant="secondary" onPress={() => setQuery('')} />
-          </EmptyStateContent>
-        }
+        emptyState={<NoMatchState query={query} onClear={() => setQuery('')} />}
       />
       {openParticipantId !== null && (
         <MemberSheet

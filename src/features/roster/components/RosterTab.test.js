@@ -32,6 +32,46 @@ async function requestRemoval(options) {
   return { user };
 }
 
+test('a row shows the role and the team tag', async () => {
+  await renderRoster({ teams: { Volt: ['Ines'] } });
+
+  expect(getButton(/^Ines/)).toHaveTextContent(/PlayerVOL$/);
+});
+
+test('Remove before the start needs no confirmation', async () => {
+  await requestRemoval();
+
+  expect(screen.getByText('Mika removed')).toBeOnTheScreen();
+});
+
+test('a name changed through "Edit details" shows on the roster', async () => {
+  const { user } = await renderRoster();
+  await user.press(getButton('Options for Mika'));
+  await user.press(getButton('Edit details'));
+  await user.paste(screen.getByLabelText('Display name'), 'Mika T');
+
+  await user.press(getButton('Save participant'));
+
+  expect(getButton('Options for Mika T')).toBeOnTheScreen();
+});
+
+test('the member sheet sets inviteStatus to confirmed', async () => {
+  const { user } = await renderRoster();
+  await user.press(getButton('Options for Mika'));
+
+  await user.press(getButton('Confirmed'));
+
+  expect(screen.getByText('Mika marked as confirmed')).toBeOnTheScreen();
+});
+
+test('the member sheet of a cancelled event sends no invite', async () => {
+  const { user } = await renderRoster({ status: 'cancelled' });
+
+  await user.press(getButton('Options for Mika'));
+
+  expect(screen.queryByText('Send invite')).not.toBeOnTheScreen();
+});
+
 test('a role chip saves on the second tap from the roster', async () => {
   const { user } = await renderRoster();
 

@@ -4,23 +4,26 @@ import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { SearchField } from '../../../components/form/SearchField';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { HOST_ROLE_ID, PLAYER_ROLE_ID } from '../../../domain/catalog';
 import { isClosed } from '../../../domain/event';
 import { formatPlayerCount } from '../../../domain/eventLabels';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../../domain/limits';
+import { findNamesakes } from '../../../domain/participant';
+import { findRosterMember } from '../../../domain/roster';
 import { formatNameList } from '../../../domain/text';
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { selectEvent } from '../../events/eventsSlice';
+import { NameEntryField } from '../../participants/components/NameEntryField';
+import { NewNameCard } from '../../participants/components/NewNameCard';
+import { selectParticipants } from '../../participants/participantsSlice';
+import { useNameEntry } from '../../participants/useNameEntry';
 import { AdditionBanner } from '../components/AdditionBanner';
 import { CandidateList } from '../components/CandidateList';
 import { NewMemberOptions } from '../components/NewMemberOptions';
-import { NewNameCard } from '../components/NewNameCard';
-import { useNameEntry } from '../useNameEntry';
+
 import { useRosterAdditions } from '../useRosterAdditions';
 
 function createInitialOptions(event, teamId) {
@@ -31,26 +34,35 @@ function createInitialOptions(event, teamId) {
   };
 }
 
+function describeNamesakes(event, namesakes) {
+  if (namesakes.length === 0) {
+    return null;
+  }
+  const isOnRoster = namesakes.some(({ id }) => findRosterMember(event, id));
+  return `Someone with this name is already ${isOnRoster ? 'on the roster' : 'saved'}`;
+}
+
 function AddParticipantsContent({ event, initialTeamId, navigation }) {
   const eventId = event.id;
   const [options, setOptions] = useState(() => createInitialOptions(event, initialTeamId));
-  const { text, handleKeyPress, handleTextChange, takeName } = useNameEntry();
+  const participants = useSelector(selectParticipants);
+  const nameEntry = useNameEntry();
   const { addParticipant, failedNames, retryFailedAdditions } = useRosterAdditions(
     eventId,
     options,
   );
-  const query = text.trim();
+  const query = nameEntry.text.trim();
   useLeaveGuard(query !== '');
 
   function addTypedName({ isNew }) {
-    const displayName = takeName();
+    const displayName = nameEntry.takeName();
     if (displayName !== '') {
       addParticipant({ displayName, isNew });
     }
   }
 
   const addSavedParticipant = useLatestCallback(participantId => {
-    handleTextChange('');
+    nameEntry.handleTextChange('');
     addParticipant({ participantId });
   });
 
@@ -62,19 +74,12 @@ function AddParticipantsContent({ event, initialTeamId, navigation }) {
         onBack={navigation.goBack}
       />
       <View style={styles.form}>
-        <SearchField
+        <NameEntryField
           label="Name"
           placeholder="Type a new name, or search"
-          value={text}
-          onChange={handleTextChange}
-          onKeyPress={handleKeyPress}
-          onSubmitEditing={() => addTypedName({ isNew: false })}
-          blurOnSubmit={false}
-          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          nameEntry={nameEntry}
+          onSubmit={() => addTypedName({ isNew: false })}
           autoFocus
-          autoCapitalize="words"
-          autoComplete="off"
-          enterKeyHint="enter"
         />
         <NewMemberOptions eventId={eventId} options={options} onChange={setOptions} />
       </View>
@@ -96,8 +101,8 @@ function AddParticipantsContent({ event, initialTeamId, navigation }) {
             )}
             {query !== '' && (
               <NewNameCard
-                event={event}
                 displayName={query}
+                namesakeNotice={describeNamesakes(event, findNamesakes(participants, query))}
                 onPress={() => addTypedName({ isNew: true })}
               />
             )}

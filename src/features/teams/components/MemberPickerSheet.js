@@ -1,101 +1,100 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { EmptyState } from '../../../components/EmptyState';
-import { SearchField } from '../../../components/form/SearchField';
-import { Icon } from '../../../components/Icon';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/overlay/Sheet';
+import { Sheet, useSheetDismissGuard } from '../../../components/overlay/Sheet';
 import { Row } from '../../../components/Row';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../../domain/limits';
-import { findNamesakes } from '../../../domain/participant';
-import { formatCount, toSearchKey } from '../../../domain/text';
+import { findNamesakes, getParticipantSearchText } from '../../../domain/participant';
+import { filterByQuery, formatCount } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
+import { NameEntryField } from '../../participants/components/NameEntryField';
+import { NewNameCard } from '../../participants/components/NewNameCard';
 import { ParticipantAvatar } from '../../participants/components/ParticipantAvatar';
-import { useParticipantSearch } from '../../participants/useParticipantSearch';
+import { selectSortedParticipants } from '../../participants/participantsSlice';
+import { useNameEntry } from '../../participants/useNameEntry';
+
+const NAMESAKE_NOTICE = 'Someone with this name is listed below';
 
 const MemberCheckboxRow = memo(function MemberCheckboxRow({ participant, isMember, onPress }) {
   return (
-    <ListRow
+    <ChoiceRow
       role="checkbox"
-      aria-checked={isMember}
+      isSelected={isMember}
       leading={<ParticipantAvatar participant={participant} />}
       title={participant.displayName}
       subtitle={participant.gamerTag}
-      trailing={
-        <Icon
-          name={isMember ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={24}
-          color={isMember ? 'accentText' : 'textMuted'}
-        />
-      }
+
       onPress={() => onPress(participant.id)}
     />
   );
 });
 
-/** Returns the unsaved and then the saved participants that match `query`. */
-function useCandidates(query, newParticipants) {
-  const savedMatches = useParticipantSearch(query);
-  return useMemo(() => {
-    const queryKey = toSearchKey(query);
-    return newParticipants
-      .filter(({ displayName }) => toSearchKey(displayName).includes(queryKey))
-      .reverse()
-      .concat(savedMatches);
-  }, [newParticipants, savedMatches, query]);
+/** Returns the unsaved participants, newest first, and then the saved ones by name. */
+function useCandidates(newParticipants) {
+  const savedParticipants = useSelector(selectSortedParticipants);
+  return useMemo(
+    () => [...newParticipants].reverse().concat(savedParticipants),
+    [newParticipants, savedParticipants],
+  );
 }
 
 function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMember, onClose }) {
   const { height: windowHeight } = useWindowDimensions();
-  const [query, setQuery] = useState('');
-  const candidates = useCandidates(query, newParticipants);
+  const nameEntry = useNameEntry();
+  const query = nameEntry.text.trim();
+  const candidates = useCandidates(newParticipants);
+  const matches = useMemo(
+    () => filterByQuery(candidates, query, getParticipantSearchText),
+    [candidates, query],
+  );
   const memberIds = new Set(memberRows.map(row => row.participantId));
-  const typedName = query.trim();
-  const [namesake] = typedName ? findNamesakes(candidates, typedName) : [];
 
-  function addTypedName() {
-    onAddNewMember(typedName);
-    setQuery('');
-  }
+  // Text that matches nobody is a name still to be added, not a search.
+  const hasPendingName = query !== '' && matches.length === 0;
+  useSheetDismissGuard(hasPendingName);
 
   // Enter picks the participant of that name, and creates one only where there is none.
-  function handleSubmit() {
-    if (typedName && !namesake) {
-      onAddNewMember(typedName);
-    } else if (namesake && !memberIds.has(namesake.id)) {
+  function addTypedName({ isNew }) {
+    const displayName = nameEntry.takeName();
+    if (displayName === '') {
+      return;
+    }
+    const [namesake] = isNew ? [] : findNamesakes(candidates, displayName);
+    if (!namesake) {
+      onAddNewMember(displayName);
+    } else if (!memberIds.has(namesake.id)) {
       onToggleMember(namesake.id);
     }
-    setQuery('');
   }
 
-  const newNameRow = typedName ? (
-    <ListGroup isInset>
-      <ListRow
-        icon="account-plus-outline"
-        title={namesake ? `Add another “${typedName}”` : `Add “${typedName}”`}
-        subtitle={namesake ? 'Someone with this name is listed below' : 'New participant'}
-        onPress={addTypedName}
+  function handleDonePress() {
+    if (hasPendingName) {
+      addTypedName({ isNew: true });
+    }
+    onClose();
+  }
+
+  const newNameCard =
+    query === '' ? null : (
+      <NewNameCard
+        displayName={query}
+        namesakeNotice={findNamesakes(matches, query).length > 0 ? NAMESAKE_NOTICE : null}
+        onPress={() => addTypedName({ isNew: true })}
       />
-    </ListGroup>
-  ) : null;
+    );
 
   return (
     <View style={[styles.picker, { height: windowHeight }]}>
-      <SearchField
+      <NameEntryField
         label="Search or type a new name"
-        value={query}
-        onChange={setQuery}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
-        autoCapitalize="words"
-        enterKeyHint="next"
-        blurOnSubmit={false}
-        onSubmitEditing={handleSubmit}
+        nameEntry={nameEntry}
+        onSubmit={() => addTypedName({ isNew: false })}
       />
-      {candidates.length === 0 && !typedName ? (
+      {candidates.length === 0 && query === '' ? (
         <EmptyState
           icon="account-plus-outline"
           title="No participants yet"
@@ -104,9 +103,9 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
       ) : (
         <CardList
           scrollResetKey={query}
-          items={candidates}
+          items={matches}
           getKey={participant => participant.id}
-          header={newNameRow}
+          header={newNameCard}
           renderRow={participant => (
             <MemberCheckboxRow
               participant={participant}
@@ -121,7 +120,7 @@ function MemberPicker({ memberRows, newParticipants, onToggleMember, onAddNewMem
         <AppText variant="subtitle" isTabular>
           {formatCount(memberRows.length, 'member')}
         </AppText>
-        <Button label="Done" flex={1} onPress={onClose} />
+        <Button label="Done" flex={1} onPress={handleDonePress} />
       </Row>
     </View>
   );

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { DeleteButton } from '../../../components/form/DeleteButton';
 import { useDialogs } from '../../../components/overlay/DialogProvider';
 import { isClosed } from '../../../domain/event';
-import { findBlockingEvent, hasReference } from '../../../domain/eventReferences';
+import { findLiveEventRefusal, hasReference } from '../../../domain/eventReferences';
 import { formatNameList } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 import { selectEvents } from '../../events/eventsSlice';
@@ -20,7 +19,7 @@ export function TeamEditorFooter({ team, onDeleted }) {
     event => !isClosed(event) && hasReference(event, { teamId }),
   );
   const openEventNames = formatNameList(openEvents.map(event => event.name));
-  const blockingEvent = findBlockingEvent(openEvents, { teamId });
+  const refusal = findLiveEventRefusal(openEvents, { teamId });
 
   async function handleDeletePress() {
     const unlinkNotice = openEvents.length > 0 ? `It leaves ${openEventNames}. ` : '';
@@ -47,26 +46,13 @@ export function TeamEditorFooter({ team, onDeleted }) {
           tone="info"
           icon="information-outline"
           message={`Changing members here doesn’t change who plays in ${openEventNames}.`}
-          style={styles.banner}
         />
       )}
-      <Button
-        variant="destructive"
-        icon="trash-can-outline"
-        label="Delete team"
-        isDisabled={blockingEvent !== undefined}
-        onPress={handleDeletePress}
-      />
-      {blockingEvent && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          You can’t delete this team while {blockingEvent.name} is live.
-        </AppText>
-      )}
+      <DeleteButton label="Delete team" refusal={refusal} onPress={handleDeletePress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingTop: spacing.lg },
-  banner: { marginBottom: spacing.sm },
 });

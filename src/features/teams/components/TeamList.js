@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,23 +9,31 @@ import { GUTTER, spacing } from '../../../theme/tokens';
 import { selectParticipant } from '../../participants/participantsSlice';
 import { TeamCard } from './TeamCard';
 
-const TeamListItem = memo(function TeamListItem({ team, onPress }) {
+const TeamListItem = memo(function TeamListItem({ team }) {
+  const navigation = useNavigation();
   const captainId = findCaptainId(team.members);
   const captainName = useSelector(state => selectParticipant(state, captainId)?.displayName);
   return (
     <View style={styles.item}>
-      <TeamCard team={team} captainName={captainName} onPress={() => onPress(team.id)} />
+      <TeamCard
+        team={team}
+        captainName={captainName}
+        onPress={() => navigation.navigate('TeamEditor', { teamId: team.id })}
+      />
     </View>
   );
 });
 
-export function TeamList({ teams, scrollResetKey, onTeamPress }) {
+const getTeamKey = team => team.id;
+const renderTeam = ({ item: team }) => <TeamListItem team={team} />;
+
+export function TeamList({ teams, scrollResetKey }) {
   return (
     <VirtualList
       scrollResetKey={scrollResetKey}
       data={teams}
-      keyExtractor={team => team.id}
-      renderItem={({ item }) => <TeamListItem team={item} onPress={onTeamPress} />}
+      keyExtractor={getTeamKey}
+      renderItem={renderTeam}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

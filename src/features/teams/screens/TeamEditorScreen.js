@@ -4,6 +4,8 @@ import { ActionBar } from '../../../components/layout/ActionBar';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
+import { selectEvent } from '../../events/eventsSlice';
+import { linkTeams } from '../../roster/rosterThunks';
 import { TeamEditorBody } from '../components/TeamEditorBody';
 import { TeamEditorFooter } from '../components/TeamEditorFooter';
 import { selectTeam } from '../teamsSlice';
@@ -11,10 +13,12 @@ import { saveTeam } from '../teamThunks';
 import { useTeamForm } from '../useTeamForm';
 import { useTeamMembers } from '../useTeamMembers';
 
+/** Edits `teamId`, or creates a team. With `eventId`, the saved team is then linked to that event. */
 export function TeamEditorScreen({ navigation, route }) {
-  const teamId = route.params?.teamId;
+  const { teamId, eventId } = route.params ?? {};
   const dispatch = useDispatch();
   const team = useSelector(state => selectTeam(state, teamId));
+  const eventName = useSelector(state => selectEvent(state, eventId)?.name);
   const form = useTeamForm(team);
   const teamMembers = useTeamMembers(form.control);
   const releaseGuard = useLeaveGuard(form.formState.isDirty);
@@ -26,15 +30,26 @@ export function TeamEditorScreen({ navigation, route }) {
 
   async function saveFields(fields) {
     const { newParticipants } = teamMembers;
-    const { isSuccess } = await dispatch(saveTeam({ teamId, fields, newParticipants }));
-    if (isSuccess) {
-      closeEditor();
+    const { isSuccess, value: savedTeam } = await dispatch(
+      saveTeam({ teamId, fields, newParticipants }),
+    );
+    if (!isSuccess) {
+      return;
     }
+    if (eventId) {
+      await dispatch(linkTeams({ eventId, teamIds: [savedTeam.id] }));
+    }
+    closeEditor();
   }
 
   return (
     <Screen>
-      <ScreenHeader isModal title={teamId ? 'Edit team' : 'New team'} onBack={navigation.goBack} />
+      <ScreenHeader
+        isModal
+        title={teamId ? 'Edit team' : 'New team'}
+        subtitle={eventName}
+        onBack={navigation.goBack}
+      />
       <TeamEditorBody
         form={form}
         teamMembers={teamMembers}

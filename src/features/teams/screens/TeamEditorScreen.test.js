@@ -86,3 +86,38 @@ test('the member picker mounts a window of 5,000 participants', async () => {
 
   expect((await screen.findAllByRole('checkbox')).length).toBeLessThan(40);
 });
+
+test('Done in the member picker adds a typed name that matches nobody', async () => {
+  const { user } = await renderEditor();
+  await user.press(getButton('Add members'));
+  await user.paste(screen.getByLabelText('Search or type a new name'), 'Mika');
+
+  await user.press(getButton('Done'));
+
+  expect(getButton('Remove Mika')).toBeOnTheScreen();
+});
+
+test('Done in the member picker does not add a search text as a name', async () => {
+  const { user } = await renderEditor({
+    collections: { participants: [buildParticipant('Mika')] },
+  });
+  await user.press(getButton('Add members'));
+  await user.paste(screen.getByLabelText('Search or type a new name'), 'Mi');
+
+  await user.press(getButton('Done'));
+
+  expect(screen.getByText('No members yet')).toBeOnTheScreen();
+});
+
+test('a member can take a custom team role', async () => {
+  const roles = [{ id: 'coach', name: 'Coach', scope: 'team', builtIn: false }];
+  const { user } = await renderEditor({
+    teamId: 'apex',
+    collections: { ...buildEventCollections({ teams: { Apex: ['Mika'] } }), roles },
+  });
+  await user.press(getButton(/^Mika, Member/));
+
+  await user.press(screen.getByRole('radio', { name: /Coach/ }));
+
+  expect(getButton(/^Mika, Coach/)).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -8,20 +8,25 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FloatingAddButton } from '../../../components/FloatingAddButton';
 import { SearchField } from '../../../components/form/SearchField';
 import { Screen } from '../../../components/layout/Screen';
+import { ScreenScrollView } from '../../../components/layout/ScreenScrollView';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { Row } from '../../../components/Row';
-import { searchTeams, sortTeams } from '../../../domain/team';
+import { useSearch } from '../../../components/useSearch';
+import { sortTeams } from '../../../domain/team';
 import { formatCount } from '../../../domain/text';
 import { GUTTER, spacing } from '../../../theme/tokens';
 import { TeamList } from '../components/TeamList';
 import { DEFAULT_TEAM_SORT, TeamSortChips } from '../components/TeamSortChips';
-import { selectTeams } from '../teamsSlice';
+import { selectTeamCount, selectTeams } from '../teamsSlice';
 
-function TeamBrowser({ teams, onOpenEditor }) {
-  const [query, setQuery] = useState('');
+const getTeamName = team => team.name;
+
+function TeamBrowser({ onAddPress }) {
+  const teams = useSelector(selectTeams);
   const [sort, setSort] = useState(DEFAULT_TEAM_SORT);
   const sortedTeams = useMemo(() => sortTeams(teams, sort), [teams, sort]);
-  const matchingTeams = useMemo(() => searchTeams(sortedTeams, query), [sortedTeams, query]);
+  const { query, setQuery, matches } = useSearch(sortedTeams, getTeamName);
 
   return (
     <>
@@ -29,37 +34,26 @@ function TeamBrowser({ teams, onOpenEditor }) {
         <SearchField label="Search teams" value={query} onChange={setQuery} />
         <Row style={styles.sortRow}>
           <TeamSortChips sort={sort} onChange={setSort} />
-          <AppText color="textMuted">{formatCount(matchingTeams.length, 'team')}</AppText>
+          <AppText color="textMuted">{formatCount(matches.length, 'team')}</AppText>
         </Row>
       </View>
-      {matchingTeams.length > 0 ? (
+      {matches.length > 0 ? (
         <>
-          <TeamList
-            teams={matchingTeams}
-            scrollResetKey={JSON.stringify({ query, sort })}
-            onTeamPress={onOpenEditor}
-          />
-          <FloatingAddButton label="New team" onPress={onOpenEditor} />
+          <TeamList teams={matches} scrollResetKey={JSON.stringify({ query, sort })} />
+          <FloatingAddButton label="New team" onPress={onAddPress} />
         </>
       ) : (
-        <EmptyState
-          icon="magnify"
-          title="No matching teams"
-          message={`No team has “${query.trim()}” in its name.`}
-        >
-          <Button label="Show all teams" variant="secondary" onPress={() => setQuery('')} />
-        </EmptyState>
+        <ScreenScrollView>
+          <NoMatchState query={query} onClear={() => setQuery('')} />
+        </ScreenScrollView>
       )}
     </>
   );
 }
 
 export function TeamsScreen({ navigation }) {
-  const teams = useSelector(selectTeams);
-  const openEditor = useCallback(
-    teamId => navigation.navigate('TeamEditor', { teamId }),
-    [navigation],
-  );
+  const hasTeams = useSelector(state => selectTeamCount(state) > 0);
+  const openEditor = () => navigation.navigate('TeamEditor');
 
   return (
     <Screen>
@@ -71,8 +65,8 @@ export function TeamsScreen({ navigation }) {
           onPress={() => navigation.navigate('Participants')}
         />
       </TabHeader>
-      {teams.length > 0 ? (
-        <TeamBrowser teams={teams} onOpenEditor={openEditor} />
+      {hasTeams ? (
+        <TeamBrowser onAddPress={openEditor} />
       ) : (
         <EmptyState
           icon="account-group"
