@@ -1,4 +1,4 @@
-/** Names that HTML, SQL, a spreadsheet, a file system or a text encoding could misread. */
+/** Names that HTML, SQL, a spreadsheet, a file system, a text encoding or an object lookup could misread. */
 export const SPECIAL_NAMES = [
   '<b>x</b>',
   '=1+1',
@@ -9,4 +9,6 @@ export const SPECIAL_NAMES = [
   '🏎️ Speedy',
   "'); DROP TABLE events; --",
   '007',
+  'constructor',
+  '__proto__',
 ];

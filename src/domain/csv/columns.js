@@ -1,7 +1,7 @@
 import { toSearchKey } from '../text';
 
 // Each field lists the header keys that name it. Where a sheet has several, the first one wins.
-export const NAME_HEADERS = {
+const NAME_HEADERS = {
   fullName: [
     'displayname',
     'fullname',
@@ -13,8 +13,6 @@ export const NAME_HEADERS = {
     'racername',
     'ridername',
     'pilotname',
-    'yourname',
-    'yourfullname',
   ],
   // The whole name, or the given name if the sheet also has a lastName column.
   name: [
@@ -39,9 +37,22 @@ export const NAME_HEADERS = {
   lastName: ['lastname', 'surname', 'familyname'],
 };
 
+export const NAME_FIELDS = Object.keys(NAME_HEADERS);
+
 export const IDENTITY_HEADERS = {
   ...NAME_HEADERS,
-  gamerTag: ['gamertag', 'nickname', 'ingamename', 'ign', 'handle', 'username', 'alias', 'tag'],
+  gamerTag: [
+    'shortgamertag',
+    'gamertag',
+    'nickname',
+    'ingamename',
+    'ign',
+    'handle',
+    'username',
+    'challongeusername',
+    'alias',
+    'tag',
+  ],
   teamName: ['teamname', 'team', 'clan', 'squad', 'club'],
 };
 
@@ -49,10 +60,15 @@ export const IDENTITY_HEADERS = {
 const REMARK_PATTERN =
   /[([](?!(?:ms|msec|millis|milliseconds|min|mins|minutes)[)\]])[^()[\]]*[)\]]/g;
 
+// The wording of a form's question: "What is your name?", "Which team are you on?".
+const QUESTION_PATTERN =
+  /^(?:what is |what['’]s |(?:please )?enter )?your |^(?:which|what) | are you (?:on|in)\b/g;
+
 /** Reduces a header cell to lower-case letters and digits: " LAP_TIME (s)" becomes "laptime". */
 export function toHeaderKey(cell) {
   return toSearchKey(cell)
     .replace(REMARK_PATTERN, '')
+    .replace(QUESTION_PATTERN, '')
     .replace(/[^a-z0-9]/g, '');
 }
 

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { formatNameList } from '../text';
-import { createColumnFinder, hasAnyColumn, IDENTITY_HEADERS } from './columns';
+import { createColumnFinder, hasAnyColumn, IDENTITY_HEADERS, NAME_FIELDS } from './columns';
 
 // Higher than any event's lap count, so that a surplus lap column is reported instead of ignored.
 const MAX_LAP_COLUMN = 999;
@@ -14,6 +14,7 @@ const LAP_HEADERS = {
   time: [
     'laptime',
     'laptimes',
+    'laptm',
     'laptimesec',
     'laptimeseconds',
     'lapduration',
@@ -40,7 +41,17 @@ export function createLapColumnFinder() {
     field,
     [`lap${lap}time`, `laptime${lap}`, `lap${lap}`, `l${lap}`],
   ]);
-  return createColumnFinder({ ...LAP_HEADERS, ...Object.fromEntries(numberedHeaders) });
+  const findColumns = createColumnFinder({
+    ...LAP_HEADERS,
+    ...Object.fromEntries(numberedHeaders),
+  });
+  return function findLapColumns(cells) {
+    const columns = findColumns(cells);
+    // Kart timing sheets head their lap columns 1, 2, 3. In a row without a name header, those are data.
+    return hasAnyColumn(columns, NAME_FIELDS) && !('lap' in columns)
+      ? findColumns(cells.map(cell => cell.replace(/^\d+$/, 'Lap $&')))
+      : columns;
+  };
 }
 
 /** Returns `[{ lap, columnIndex }]` for the columns Lap 1, Lap 2 and so on. */

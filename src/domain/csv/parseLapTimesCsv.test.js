@@ -39,6 +39,12 @@ test.each([
   ['an Invalid column', 'Name,Lap,Time,Invalid\nZoë,1,67.5,yes', { isInvalid: true }],
   ['a Valid column', 'Name,Lap,Time,Valid\nZoë,1,67.5,FALSE', { isInvalid: true }],
   ['no validity without such a column', 'Name,Lap,Time\nZoë,1,67.5', { isInvalid: null }],
+  [
+    'lap columns headed by numbers',
+    'Pos,Kart,Driver,1,2,Best\n1,7,Zoë,,37.5,37.5',
+    { lap: 2, ms: 37_500 },
+  ],
+  ['an apostrophe after the minutes', "Name,Lap,Time\nZoë,1,1'07.500", { ms: 67_500 }],
   ['empty and dashed lap columns as gaps', 'Name,L1,L2,L3\nZoë,,-,67.5', { lap: 3 }],
 ])('parseLapTimesCsv reads %s', (description, text, expectedRow) => {
   expect(parseLapTimesCsv(text)).toMatchObject({ rows: [expectedRow], errors: [] });

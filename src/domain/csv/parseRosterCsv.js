@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_GAMER_TAG_LENGTH, MAX_TEAM_NAME_LENGTH } from '../limits';
 import { toNameKey } from '../text';
-import { createColumnFinder, hasAnyColumn, IDENTITY_HEADERS, NAME_HEADERS } from './columns';
+import { createColumnFinder, hasAnyColumn, IDENTITY_HEADERS, NAME_FIELDS } from './columns';
 import {
   countValues,
   describeLayout,
@@ -19,6 +19,10 @@ const BUILT_IN_ROLE_PATTERN = /^(player|host|caster|organizer)$/i;
 const ROLE_SEPARATOR_PATTERN = /[,;|/+&]| and /i;
 // The numbering or bullet of a list that was copied from a chat or a note.
 const LIST_MARKER_PATTERN = /^(\d+[.)]|[-*•]) /;
+// What a respondent types into a form's field that does not apply.
+const NO_ANSWER_PATTERN = /^(?:[-–—]+|n\/a|none|no team)$/i;
+// Google Forms exports email addresses under "Username". As gamer tags they would appear in reports.
+const EMAIL_PATTERN = /^\S+@\S+\.[a-z]{2,}$/i;
 
 const LENGTH_LIMITS = [
   { field: 'displayName', label: 'name', maxLength: MAX_DISPLAY_NAME_LENGTH },
@@ -35,7 +39,7 @@ const findColumns = createColumnFinder({
 function hasNameColumn(header, rows) {
   const isRoleCell = row => BUILT_IN_ROLE_PATTERN.test(readText(row, header.columns.name));
   const isRoleColumn = isRoleCell(header) && rows.some(isRoleCell);
-  return hasAnyColumn(header.columns, Object.keys(NAME_HEADERS)) && !isRoleColumn;
+  return hasAnyColumn(header.columns, [...NAME_FIELDS, 'gamerTag']) && !isRoleColumn;
 }
 
 function findSheetError({ header, rows }) {
@@ -56,17 +60,32 @@ function splitRoleNames(roleText) {
   return roleNames.length > 0 ? roleNames : [DEFAULT_ROLE_NAME];
 }
 
+function readAnswer(row, columnIndex) {
+  const text = readText(row, columnIndex).normalize('NFC');
+  return NO_ANSWER_PATTERN.test(text) || EMAIL_PATTERN.test(text) ? '' : text;
+}
+
+/** In a sheet without a name column, such as a bracket site's list, the gamer tag is the name. */
+function readIdentity(row, header) {
+  if (!header) {
+    const line = readText(row, row.cells.findIndex(Boolean));
+    return { name: line.replace(LIST_MARKER_PATTERN, ''), gamerTag: '' };
+  }
+  const gamerTag = readAnswer(row, header.columns.gamerTag);
+  return hasAnyColumn(header.columns, NAME_FIELDS)
+    ? { name: readName(row, header.columns), gamerTag }
+    : { name: gamerTag, gamerTag: '' };
+}
+
 function readRosterRow(row, header) {
   const columns = header?.columns ?? {};
-  const name = header
-    ? readName(row, columns)
-    : readText(row, row.cells.findIndex(Boolean)).replace(LIST_MARKER_PATTERN, '');
-  const roleText = readText(row, columns.roles);
+  const { name, gamerTag } = readIdentity(row, header);
+  const roleText = readAnswer(row, columns.roles);
   return {
     lineNumber: row.lineNumber,
     displayName: name.normalize('NFC'),
-    gamerTag: readText(row, columns.gamerTag).normalize('NFC'),
-    teamName: readText(row, columns.teamName).normalize('NFC'),
+    gamerTag,
+    teamName: readAnswer(row, columns.teamName),
     roleNames: splitRoleNames(roleText),
     roleText,
   };

@@ -30,9 +30,27 @@ test.each([
   ['keeps a listed name that is also a header synonym', 'Zoë\nPilot\nDev', ['Zoë', 'Pilot', 'Dev']],
   ['strips list markers', '1. Zoë\n2) Dev\n- Sam', ['Zoë', 'Dev', 'Sam']],
   ['reads a quoted comma in a list of names', '"Laurent, Zoë"\nDev', ['Laurent, Zoë', 'Dev']],
+  ['uses gamer tags as names without a name column', 'Seed,GamerTag\n1,zoomz', ['zoomz']],
+  ['omits the header of a list of gamer tags', 'Gamer tag\nzoomz', ['zoomz']],
+  ['omits the rule of a Markdown table', '| Name | Team |\n|---|:-:|\n| Zoë | Nova |', ['Zoë']],
   ['keeps repeated names', 'Sam\nSam', ['Sam', 'Sam']],
 ])('parseRosterCsv %s', (description, text, expectedNames) => {
   expect(parseNames(text)).toEqual(expectedNames);
+});
+
+test('parseRosterCsv reads headers that are a form’s questions', () => {
+  const header = 'Timestamp,What is your name?,What’s your gamer tag?,Which team are you on?';
+  expect(parseRosterCsv(`${header}\n9 Jan,Zoë,zoomz,Nova`).rows).toMatchObject([
+    { displayName: 'Zoë', gamerTag: 'zoomz', teamName: 'Nova' },
+  ]);
+});
+
+test.each(['N/A', 'none', '-'])('parseRosterCsv reads the team %s as no team', text => {
+  expect(parseRosterCsv(`Name,Team\nZoë,${text}`).rows[0].teamName).toBe('');
+});
+
+test('parseRosterCsv does not take an email address as a gamer tag', () => {
+  expect(parseRosterCsv('Username,Name\nzoe@example.com,Zoë').rows[0].gamerTag).toBe('');
 });
 
 test('parseRosterCsv splits a cell with several roles', () => {

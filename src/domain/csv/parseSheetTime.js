@@ -2,8 +2,8 @@ import { formatLapTime, isValidLapMs, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND 
 import { MAX_LAP_MS, MIN_LAP_MS } from '../limits';
 import { quoteValue } from './readSheet';
 
-// [[hours:]minutes:]seconds[.fraction][s], with a decimal point or comma.
-const TIME_PATTERN = /^(?:(?:(\d+):)?(\d+):)?(\d+)(?:[.,](\d+))? ?s?$/;
+// [[hours:]minutes:]seconds[.fraction][s], with a decimal point or comma. Racing games write 1'07.500.
+const TIME_PATTERN = /^(?:(?:(\d+):)?(\d+)[:'’])?(\d+)(?:[.,](\d+))? ?s?$/;
 const TIME_EXAMPLES = 'Write it like 01:07.500 or 67.5.';
 
 function rejectTime(text, reason) {

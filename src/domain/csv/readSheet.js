@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import truncate from 'lodash/truncate';
-import { hasAnyColumn, NAME_HEADERS, toHeaderKey } from './columns';
+import { hasAnyColumn, NAME_FIELDS, toHeaderKey } from './columns';
 import { unescapeFormula } from './formatCsv';
 import { splitRows } from './splitRows';
 
@@ -9,8 +9,8 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const DELIMITER_DECLARATION_PATTERN = /^"?sep=([^"\n]).*/i;
 // NUL padding, the byte-order mark, zero-width spaces and text direction marks.
 const INVISIBLE_CHARACTER_PATTERN = /[\0\uFEFF\u200B\u200E\u200F]/g;
-// The lines around a table that was copied from a chat's code block.
-const CODE_FENCE_PATTERN = /^```\w*$/gm;
+// A code fence, or the rule under a table's header, in text that was copied from a chat.
+const MARKDOWN_LINE_PATTERN = /^(?:```\w*|\|[-:| ]+)$/gm;
 const HEADER_SEARCH_LINE_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 30_000;
 const MAX_QUOTED_LENGTH = 60;
@@ -41,9 +41,11 @@ function isHeader(row, rowIndex) {
   if (countValues(row) > 1) {
     return Object.keys(row.columns).length > 0;
   }
+  if (rowIndex === 0) {
+    return hasAnyColumn(row.columns, [...NAME_FIELDS, 'gamerTag']);
+  }
   // Further down a list of names, "Pilot" is a name, while "Name" or "Players" is still a header.
-  const isHeading = rowIndex === 0 || /name|s$/.test(toHeaderKey(row.cells.join('')));
-  return isHeading && hasAnyColumn(row.columns, Object.keys(NAME_HEADERS));
+  return /name|s$/.test(toHeaderKey(row.cells.join(''))) && hasAnyColumn(row.columns, NAME_FIELDS);
 }
 
 /** Returns the delimiter and header row that name the most columns. `header` can be null. */
@@ -91,7 +93,7 @@ export function readSheet(sourceText, findColumns) {
   const normalizedText = sourceText
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/\r\n?/g, '\n')
-    .replace(CODE_FENCE_PATTERN, '');
+    .replace(MARKDOWN_LINE_PATTERN, '');
   const declaredDelimiter = DELIMITER_DECLARATION_PATTERN.exec(normalizedText)?.[1];
   const text = normalizedText.replace(DELIMITER_DECLARATION_PATTERN, '');
   const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;

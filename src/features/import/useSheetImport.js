@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { createId } from '../../store/createId';
+import { useDispatch, useSelector } from 'react-redux';
 import { reportError } from '../../store/toastSlice';
 import { waitForPaint } from '../../utils/waitForPaint';
+import { createParticipantIdGenerator } from '../participants/createParticipantId';
+import { selectLatestParticipantId } from '../participants/participantsSlice';
 import { IMPORT_KINDS } from './importKinds';
 import { importSheet, previewImport } from './importThunks';
 
@@ -13,6 +14,7 @@ import { importSheet, previewImport } from './importThunks';
  */
 export function useSheetImport(event, kind) {
   const dispatch = useDispatch();
+  const latestParticipantId = useSelector(selectLatestParticipantId);
   const [preview, setPreview] = useState(null);
   const [progressLabel, setProgressLabel] = useState(null);
   const { parseSheet, formatItemCount } = IMPORT_KINDS[kind];
@@ -50,7 +52,7 @@ export function useSheetImport(event, kind) {
       fileName,
       round: event.currentRound,
       // A record keeps its id, and so its colour, from the preview to the commit.
-      getNewId: memoize(createId),
+      getNewId: memoize(createParticipantIdGenerator(latestParticipantId)),
     });
     return null;
   }
