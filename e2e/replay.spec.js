@@ -2,6 +2,7 @@ import { getButton, getText, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { buildLargeRace, KART_CUP, KART_CUP_ORDER } from './support/resultEvents';
 import { expectVerticalOrder, openFinishedResults } from './support/results';
+import { getCenter, startTouch } from './support/touch';
 
 async function openReplay(page, options) {
   await openFinishedResults(page, options);
@@ -40,6 +41,21 @@ test('the slider selects a lap of a one-round event', async ({ page }) => {
   const { width, height } = await slider.boundingBox();
 
   await slider.tap({ position: { x: width - 2, y: height / 2 } });
+
+  await expect(getText(page, 'Standings after lap 24')).toBeVisible();
+});
+
+test('the slider follows a drag, also beyond its bounds', async ({ page }) => {
+  await openReplay(page, buildLargeRace(12, 24));
+  const slider = page.getByRole('slider');
+  const { x, y } = await getCenter(slider);
+  const { width } = await slider.boundingBox();
+  const touch = await startTouch(page, [{ x: x + width / 4, y }]);
+
+  await touch.moveTo([{ x: x - width / 4, y }]);
+  await expect(getText(page, 'Standings after lap 6')).toBeVisible();
+  await touch.moveTo([{ x: x + width / 2 + 10, y: y + 100 }]);
+  await touch.release();
 
   await expect(getText(page, 'Standings after lap 24')).toBeVisible();
 });

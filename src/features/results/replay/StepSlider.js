@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { radii, TOUCH_TARGET } from '../../../theme/tokens';
 
@@ -12,49 +13,45 @@ const ACCESSIBILITY_ACTIONS = Object.keys(ACTION_OFFSETS).map(name => ({ name })
 /** Selects a step of a long replay by a tap or a drag. */
 export function StepSlider({ stepIndex, lastIndex, valueText, onChange }) {
   const styles = useStyles();
-  const boundsRef = useRef({ left: 0, width: 0 });
+  const [width, setWidth] = useState(0);
 
-  function handleLayout({ nativeEvent }) {
-    boundsRef.current.width = nativeEvent.layout.width;
-  }
-
-  function handleTouchMove({ nativeEvent }) {
-    const { left, width } = boundsRef.current;
-    const ratio = (nativeEvent.pageX - left - THUMB_SIZE / 2) / (width - THUMB_SIZE);
+  function handleTouch({ x }) {
+    const ratio = (x - THUMB_SIZE / 2) / (width - THUMB_SIZE);
     onChange(Math.round(clamp(ratio, 0, 1) * lastIndex));
   }
 
-  function handleTouchStart(event) {
-    // On Android, locationX changes its origin once the touch leaves the view; pageX does not.
-    boundsRef.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    handleTouchMove(event);
-  }
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    minDistance: 1,
+    onBegin: handleTouch,
+    onActivate: handleTouch,
+    onUpdate: handleTouch,
+  });
 
   const percentage = `${(stepIndex / lastIndex) * 100}%`;
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Replay progress"
-      aria-valuemin={0}
-      aria-valuemax={lastIndex}
-      aria-valuenow={stepIndex}
-      aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onChange(stepIndex + ACTION_OFFSETS[nativeEvent.actionName])
-      }
-      onLayout={handleLayout}
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={handleTouchStart}
-      onResponderMove={handleTouchMove}
-      style={styles.slider}
-    >
-      <View style={styles.track}>
-        <View style={[styles.progress, { width: percentage }]} />
-        <View style={[styles.thumb, { left: percentage }]} />
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Replay progress"
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={stepIndex}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onChange(stepIndex + ACTION_OFFSETS[nativeEvent.actionName])
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.slider}
+      >
+        <View style={styles.track}>
+          <View style={[styles.progress, { width: percentage }]} />
+          <View style={[styles.thumb, { left: percentage }]} />
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
