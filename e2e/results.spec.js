@@ -26,7 +26,7 @@ test('two views of one race show the same order', async ({ page }) => {
   await openResultsTab(page, { ...KART_CUP, status: 'finished' });
   await expectResultOrder(page, KART_CUP_ORDER);
 
-  await tapButton(page, 'Full results');
+  await tapButton(page, 'View results');
   await expectResultOrder(page, KART_CUP_ORDER);
 
   await tapButton(page, 'Replay');

@@ -8,7 +8,7 @@ import { captureScreen } from './captureScreen';
 test('finished race', async ({ page }) => {
   await openResultsTab(page, { ...KART_CUP, status: 'finished' });
   await captureScreen(page, 'results-tab-finished');
-  await tapButton(page, 'Full results');
+  await tapButton(page, 'View results');
   await captureScreen(page, 'results-final');
   await tapButton(page, 'Replay');
   await tapButton(page, 'Next round');
@@ -38,6 +38,13 @@ test('live qualifying', async ({ page }) => {
   await captureScreen(page, 'results-provisional-best-lap');
   await tapButton(page, 'Screenshot');
   await captureScreen(page, 'poster-provisional');
+});
+
+test('live race with entrants who have no time yet', async ({ page }) => {
+  const timing = buildTiming({ 'Dev Rao': [65_100], 'Sam Okoro': [66_204] });
+  await openResultsTab(page, { ...KART_CUP, status: 'live', timing });
+  await tapButton(page, 'Full results');
+  await captureScreen(page, 'results-provisional-first-lap');
 });
 
 test('event before its start', async ({ page }) => {

@@ -35,8 +35,13 @@ async function collectRows(listElement) {
   return [...namesByLabel];
 }
 
-function getResultRows(scope) {
-  return scope.getByRole('group', { name: /^Position \d+, .* points?$/ });
+function getResultRows(page) {
+  return page.getByRole('group').and(page.getByTestId('result-row'));
+}
+
+function parsePoints(label) {
+  const match = / ([\d,]+) points?$/.exec(label);
+  return match && Number(match[1].replace(',', ''));
 }
 
 /** Locates the mounted row of the entrant `name` in the focused screen's results table. */
@@ -54,7 +59,7 @@ export async function readResults(page) {
     position: Number(/^Position (\d+)/.exec(label)[1]),
     name,
     medal: /^Position \d+, (gold|silver|bronze) medal/.exec(label)?.[1] ?? null,
-    points: Number(/ ([\d,]+) points?$/.exec(label)[1].replace(',', '')),
+    points: parsePoints(label),
     label,
   }));
   return rows.sort((first, second) => first.position - second.position);

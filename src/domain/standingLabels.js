@@ -22,6 +22,11 @@ export function getAppliedPenaltyMs(entrant, rankingMethod) {
   return rankingMethod === 'totalTime' ? entrant.penaltyMs : 0;
 }
 
+/** Returns the reason for the penalty that counts, or "". */
+export function getAppliedPenaltyReason(entrant, rankingMethod) {
+  return getAppliedPenaltyMs(entrant, rankingMethod) > 0 ? entrant.penaltyReason : '';
+}
+
 export function formatOptionalDuration(ms) {
   return ms === null ? NO_VALUE : formatDuration(ms);
 }

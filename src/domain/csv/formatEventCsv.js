@@ -5,11 +5,16 @@ import max from 'lodash/max';
 import range from 'lodash/range';
 import { usesLaps } from '../event';
 import { formatDuration, MS_PER_SECOND } from '../lapTime';
+import { RESULT_COLUMNS } from '../resultColumns';
 import { listResultRows } from '../results';
 import { RuleError } from '../RuleError';
-import { FINISH_STATUSES, formatTotalTime, getAppliedPenaltyMs } from '../standingLabels';
+import { FINISH_STATUSES, getAppliedPenaltyMs, getAppliedPenaltyReason } from '../standingLabels';
 import { calculateStandings } from '../standings';
 import { formatCsv } from './formatCsv';
+
+// Counts are written as numbers, and a missing value as an empty cell, so that a spreadsheet can
+// calculate with them.
+const { laps, bestLap, totalTime, score, points } = RESULT_COLUMNS;
 
 function formatDurationCell(ms) {
   return ms ? formatDuration(ms) : '';
@@ -28,19 +33,18 @@ function createClassificationColumn(event) {
 }
 
 function listTimeColumns({ rankingMethod }) {
-  const hasPenalty = row => getAppliedPenaltyMs(row, rankingMethod) > 0;
   return [
-    { header: 'Laps', getValue: row => row.lapCount },
-    { header: 'Best lap', getValue: row => formatDurationCell(row.bestLapMs) },
+    { header: laps.title, getValue: row => row.lapCount },
+    { header: bestLap.title, getValue: row => formatDurationCell(row.bestLapMs) },
     {
-      header: 'Total time',
-      getValue: row => (row.totalMs === null ? '' : formatTotalTime(row, rankingMethod)),
+      header: totalTime.title,
+      getValue: row => (row.totalMs === null ? '' : totalTime.formatValue(row, { rankingMethod })),
     },
     {
       header: 'Penalty included (s)',
-      getValue: row => (hasPenalty(row) ? row.penaltyMs / MS_PER_SECOND : ''),
+      getValue: row => getAppliedPenaltyMs(row, rankingMethod) / MS_PER_SECOND || '',
     },
-    { header: 'Penalty reason', getValue: row => (hasPenalty(row) ? row.penaltyReason : '') },
+    { header: 'Penalty reason', getValue: row => getAppliedPenaltyReason(row, rankingMethod) },
   ];
 }
 
@@ -48,9 +52,9 @@ function listScoreColumns({ rounds }) {
   return [
     ...range(1, rounds + 1).map(round => ({
       header: `Round ${round}`,
-      getValue: row => row.scores.find(score => score.round === round)?.score,
+      getValue: row => row.scores.find(cell => cell.round === round)?.score,
     })),
-    { header: 'Total score', getValue: row => row.totalScore },
+    { header: score.title, getValue: row => row.totalScore },
   ];
 }
 
@@ -65,7 +69,7 @@ export function formatResultsCsv({ event, entrants }) {
     { header: 'Team tag', getValue: row => row.tag },
     { header: 'Status', getValue: row => FINISH_STATUSES[row.finishStatus].code },
     ...(usesLaps(event) ? listTimeColumns(event) : listScoreColumns(event)),
-    { header: 'Points', getValue: row => row.points },
+    { header: points.title, getValue: row => row.points },
     createClassificationColumn(event),
   ];
   const standings = calculateStandings(entrants, event.rankingMethod);

@@ -52,6 +52,11 @@ describe('formatResultsCsv', () => {
     expect(record).toMatchObject({ Medal: '', Classification: 'Provisional' });
   });
 
+  test('leaves Points empty in a cancelled event', () => {
+    const csvText = formatResultsCsv(buildEventData({ ...RACE_OPTIONS, status: 'cancelled' }));
+    expect(readRecords(csvText).map(record => record.Points)).toEqual(['', '', '']);
+  });
+
   test('writes a score event with score columns instead of time columns', () => {
     const timing = { Zoë: { scores: buildScores(-3, null) } };
     const options = {
@@ -62,7 +67,7 @@ describe('formatResultsCsv', () => {
       timing,
     };
     expect(formatResultsCsv(buildEventData(options)).split('\r\n', 2)).toEqual([
-      '\uFEFFPosition,Medal,Entrant,Gamer tag,Team tag,Status,Round 1,Round 2,Total score,Points,Classification',
+      '\uFEFFPosition,Medal,Entrant,Gamer tag,Team tag,Status,Round 1,Round 2,Score,Points,Classification',
       '1,,Zoë,,,,-3,,-3,25,Provisional',
     ]);
   });

@@ -1,8 +1,8 @@
 import { formatLapTimesCsv, formatResultsCsv } from '../../domain/csv/formatEventCsv';
 import { reportError, toastShown } from '../../store/toastSlice';
-import { toFileName } from '../../utils/toFileName';
 import { waitForPaint } from '../../utils/waitForPaint';
 import { loadEventData } from '../events/loadEventData';
+import { getExportFileName } from './getExportFileName';
 import { shareFiles } from './shareFiles';
 
 /** Returns a thunk creator that takes `eventId`. The thunk resolves like shareFiles. */
@@ -13,9 +13,7 @@ function createCsvExportThunk({ formatEventCsv, fileSuffix, successMessage }) {
         dispatch(toastShown({ tone: 'info', message: 'Preparing the CSV file…' }));
         await waitForPaint();
         const eventData = await dispatch(loadEventData(eventId));
-        const { name, status } = eventData.event;
-        const suffix = status === 'finished' ? fileSuffix : `provisional-${fileSuffix}`;
-        const fileName = `${toFileName(name, suffix)}.csv`;
+        const fileName = `${getExportFileName(eventData.event, fileSuffix)}.csv`;
         const uri = await services.files.writeCacheFile(fileName, formatEventCsv(eventData));
         return await dispatch(shareFiles({ uris: [uri], mimeType: 'text/csv', successMessage }));
       } catch (error) {

@@ -1,6 +1,6 @@
 import { reportError } from '../../../store/toastSlice';
-import { toFileName } from '../../../utils/toFileName';
 import { loadEventData } from '../../events/loadEventData';
+import { getExportFileName } from '../getExportFileName';
 import { shareFiles } from '../shareFiles';
 import { getReportData } from './getReportData';
 import { renderReport } from './renderReport';
@@ -12,10 +12,7 @@ export function exportPdf(eventId) {
       const { event } = await dispatch(loadEventData(eventId));
       const uri = await services.pdf.createPdf({
         html: renderReport(getReportData(getState(), eventId, services.clock.getNow())),
-        fileName: toFileName(
-          event.name,
-          event.status === 'finished' ? 'results' : 'provisional-results',
-        ),
+        fileName: getExportFileName(event, 'results'),
       });
       await dispatch(
         shareFiles({ uris: [uri], mimeType: 'application/pdf', successMessage: 'PDF exported' }),

@@ -1,12 +1,10 @@
-import sortBy from 'lodash/sortBy';
 import { CROWN_PATH } from '../../../components/Logo';
+import { listPodiumRows } from '../../../domain/results';
 import { formatRankingValue } from '../../../domain/standingLabels';
 import { hasRankingValue } from '../../../domain/standings';
 import { formatCount } from '../../../domain/text';
 import { getInitials } from '../../../utils/getInitials';
 import { html } from './html';
-
-const COLUMN_ORDER = ['silver', 'gold', 'bronze'];
 
 const CROWN = html`<svg class="crown" viewBox="8 9 32 20" aria-hidden="true">
   <path d="${CROWN_PATH}" />
@@ -32,10 +30,7 @@ function renderColumn(row, { entrantType, rankingMethod }) {
 }
 
 export function renderPodium({ event, rows }) {
-  const medalRows = sortBy(
-    rows.filter(row => row.medal),
-    row => COLUMN_ORDER.indexOf(row.medal),
-  );
+  const medalRows = listPodiumRows(rows);
   return (
     medalRows.length > 0 &&
     html`<div class="podium">${medalRows.map(row => renderColumn(row, event))}</div>`

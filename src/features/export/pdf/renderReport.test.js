@@ -35,7 +35,7 @@ test('prints the results with penalties, reasons and statuses', async () => {
   const [resultsTable] = (await renderFinishedRace()).tables;
 
   expect(resultsTable).toEqual([
-    ['Pos', 'Entrant', 'Laps', 'Best lap', 'Total', 'Gap', 'Pts'],
+    ['Pos', 'Entrant', 'Laps', 'Best lap', 'Total time', 'Gap', 'Pts'],
     ['1', 'Zoë Laurent', '4', '01:06.400', '04:28.200', '', '25'],
     ['2', 'Mika Tanaka', '4', '01:07.000', '04:33.800', '+5.600', '18'],
     ['3', 'Kofi Mensah +5 s penalty Jump start', '4', '01:07.900', '04:37.200', '+9.000', '15'],
@@ -78,6 +78,14 @@ test.each(['live', 'cancelled'])('a %s event is provisional, without medals', as
 
   expect(text).toContain('Provisional');
   expect(markup).not.toMatch(/class="(podium|medal)/);
+});
+
+test('a cancelled event has no points column or points scheme', async () => {
+  const timing = { Lena: { lapTimes: buildLapTimes([67_500]) } };
+
+  const { text } = await renderEvent({ status: 'cancelled', players, timing });
+
+  expect(text).not.toMatch(/Pts|Points by position/);
 });
 
 test('a finished event is not provisional', async () => {

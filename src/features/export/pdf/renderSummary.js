@@ -7,7 +7,7 @@ import { LOGO } from './reportParts';
 
 const UNFINISHED_NOTICE =
   'Positions and points can still change. Medals are awarded at the finish.';
-const CANCELLED_NOTICE = 'This event was cancelled, so no medals were awarded.';
+const CANCELLED_NOTICE = 'This event was cancelled, so no medals or points were awarded.';
 
 export function renderCover({ event, startsAtText }) {
   const [darkColor, brightColor] = getCoverGradient(event.categoryId);

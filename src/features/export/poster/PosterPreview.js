@@ -22,7 +22,7 @@ export function PosterPreview({ event, rows }) {
     isPermissionDenied,
     saveImages,
     shareImages,
-  } = usePosterExport(event.name, pages.length);
+  } = usePosterExport(event, pages.length);
 
   const pageIndex = capturedPageIndex ?? selectedPageIndex;
   const hasSeveralPages = pages.length > 1;

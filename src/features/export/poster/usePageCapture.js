@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../../services/ServicesContext';
-import { toFileName } from '../../../utils/toFileName';
 import { waitForPaint } from '../../../utils/waitForPaint';
+import { getExportFileName } from '../getExportFileName';
 
 /**
  * Captures poster pages one at a time. The caller renders the page at `capturedPageIndex`, while
  * that is not null, with `posterRef`.
  */
-export function usePageCapture(eventName, pageCount) {
+export function usePageCapture(event, pageCount) {
   const { viewCapture } = useServices();
   const posterRef = useRef(null);
   const [request, setRequest] = useState(null);
@@ -24,7 +24,9 @@ export function usePageCapture(eventName, pageCount) {
     await new Promise(onRendered => setRequest({ pageIndex, onRendered }));
     await waitForPaint();
     const suffix = pageCount === 1 ? 'results' : `results-${pageIndex + 1}-of-${pageCount}`;
-    return posterRef.current && viewCapture.captureView(posterRef, toFileName(eventName, suffix));
+    return (
+      posterRef.current && viewCapture.captureView(posterRef, getExportFileName(event, suffix))
+    );
   }
 
   return {

@@ -4,10 +4,10 @@ import { savePoster, sharePoster } from './posterThunks';
 import { usePageCapture } from './usePageCapture';
 
 /** Saves or shares every page of the poster. `pendingAction` is "save", "share" or null. */
-export function usePosterExport(eventName, pageCount) {
+export function usePosterExport(event, pageCount) {
   const dispatch = useDispatch();
   const { posterRef, capturedPageIndex, capturePage, endCapture } = usePageCapture(
-    eventName,
+    event,
     pageCount,
   );
   const [pendingAction, setPendingAction] = useState(null);

@@ -11,7 +11,7 @@ const BANNERS_BY_STATUS = {
   cancelled: {
     tone: 'error',
     icon: 'cancel',
-    message: 'Event cancelled. No medals awarded.',
+    message: 'Event cancelled. No medals or points.',
   },
 };
 

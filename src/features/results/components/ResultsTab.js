@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Fill } from '../../../components/Fill';
+import { hasRecordedValues } from '../../../domain/results';
 import { RANKING_METHODS } from '../../../domain/standingLabels';
 import { hasManualOrder } from '../../../domain/standings';
 import { spacing } from '../../../theme/tokens';
@@ -18,7 +19,7 @@ function hasResults(event, rows) {
   return (
     (event.status === 'finished' && rows.length > 0) ||
     hasManualOrder(rows) ||
-    rows.some(row => row.lapCount > 0 || row.totalScore !== null)
+    hasRecordedValues(rows)
   );
 }
 
@@ -30,19 +31,23 @@ function ResultsTabContent({ eventId }) {
     return <NoResultsState event={event} />;
   }
 
+  // A finished event has the same action in Event Detail's action bar.
+  const hasResultsButton = event.status !== 'finished';
   const header = (
     <View style={styles.header}>
       <TabSummary
         title={getResultsTitle(event)}
         caption={`${formatEntrantCount(event, rows.length)} · ${RANKING_METHODS[event.rankingMethod].label}`}
       >
-        <Button
-          label="Full results"
-          trailingIcon="chevron-right"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('Results', { eventId }, { pop: true })}
-        />
+        {hasResultsButton && (
+          <Button
+            label="Full results"
+            trailingIcon="chevron-right"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('Results', { eventId }, { pop: true })}
+          />
+        )}
       </TabSummary>
     </View>
   );

@@ -1,10 +1,8 @@
-import sortBy from 'lodash/sortBy';
 import { StyleSheet, View } from 'react-native';
+import { listPodiumRows } from '../../../domain/results';
 import { spacing } from '../../../theme/tokens';
 import { PodiumColumn } from './PodiumColumn';
 import { PodiumGlow } from './PodiumGlow';
-
-const COLUMN_ORDER = ['silver', 'gold', 'bronze'];
 
 /** Shows the rows that have a medal, and nothing when there is none. */
 export function Podium({ rows, isTeam, isRising }) {
@@ -21,7 +19,7 @@ export function Podium({ rows, isTeam, isRising }) {
       style={styles.podium}
     >
       <PodiumGlow />
-      {sortBy(medalRows, row => COLUMN_ORDER.indexOf(row.medal)).map(row => (
+      {listPodiumRows(rows).map(row => (
         <PodiumColumn key={row.medal} row={row} isTeam={isTeam} isRising={isRising} />
       ))}
     </View>

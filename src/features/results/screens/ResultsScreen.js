@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -48,6 +49,17 @@ export function ResultsScreen({ navigation, route }) {
     setSegment(nextSegment);
   }
 
+  const contentBySegment = {
+    results:
+      rows.length === 0 ? (
+        <NoResultsState event={event} />
+      ) : (
+        <ResultsList event={event} rows={rows} isCelebrating={isCelebrating} />
+      ),
+    replay: <ReplayView event={event} onShowResults={() => setSegment('results')} />,
+    values: <RecordedValuesTable eventId={eventId} />,
+  };
+
   return (
     <Screen>
       <ScreenHeader
@@ -64,16 +76,8 @@ export function ResultsScreen({ navigation, route }) {
         style={styles.segments}
       />
       <EventDataBoundary eventId={eventId}>
-        {segment === 'results' && rows.length === 0 && <NoResultsState event={event} />}
-        {segment === 'results' && rows.length > 0 && (
-          <ResultsList event={event} rows={rows} isCelebrating={isCelebrating} />
-        )}
-        {segment === 'values' && <RecordedValuesTable eventId={eventId} />}
-        {segment === 'replay' ? (
-          <ReplayView event={event} onShowResults={() => setSegment('results')} />
-        ) : (
-          <ExportBar eventId={eventId} />
-        )}
+        <DeferredContent key={segment}>{contentBySegment[segment]}</DeferredContent>
+        {segment !== 'replay' && <ExportBar eventId={eventId} />}
       </EventDataBoundary>
       {isCelebrating && <Confetti onEnd={() => setIsCelebrating(false)} />}
     </Screen>

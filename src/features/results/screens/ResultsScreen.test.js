@@ -39,9 +39,9 @@ describe('results table', () => {
     await renderResults();
 
     expect(screen.getAllByTestId('result-row').map(row => row.props['aria-label'])).toEqual([
-      'Position 1, gold medal, Ben, NVA · benzine, Best lap 01:01.000, Total 02:02.000, 2 laps, 25 points',
-      'Position 2, silver medal, Ana, +5 s penalty, Penalty: Contact, Best lap 00:59.000, fastest lap, Total 02:04.000, +2.000, 18 points',
-      'Position 3, Cleo, Disqualified, Best lap 00:50.000, Total 01:40.000, 2 laps, 0 points',
+      'Position 1, gold medal, Ben, NVA · benzine, Best lap 01:01.000, Total time 02:02.000, 2 laps, 25 points',
+      'Position 2, silver medal, Ana, +5 s penalty, Penalty: Contact, Best lap 00:59.000, fastest lap, Total time 02:04.000, +2.000, 18 points',
+      'Position 3, Cleo, Disqualified, Best lap 00:50.000, Total time 01:40.000, 2 laps, 0 points',
     ]);
   });
 
@@ -61,6 +61,12 @@ describe('results table', () => {
     expect(screen.queryByLabelText(/gold/)).toBeNull();
   });
 
+  test('has no points column in a cancelled event', async () => {
+    await renderResults({ status: 'cancelled' });
+
+    expect(screen.queryByText('Pts')).toBeNull();
+  });
+
   test('notes a manual order', async () => {
     const timing = { Ana: { manualPosition: 2 }, Ben: { ...RACE.timing.Ben, manualPosition: 1 } };
     await renderResults({ players: ['Ana', 'Ben'], timing });
@@ -72,7 +78,7 @@ describe('results table', () => {
     await renderResults(SCORE_CUP);
 
     expect(getButton('Scores')).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Laps|Best lap|Total)$/)).toBeNull();
+    expect(screen.queryByText(/^(Laps|Best lap|Total time)$/)).toBeNull();
   });
 });
 

@@ -5,7 +5,8 @@ import { Fill } from '../../../components/Fill';
 import { Gradient } from '../../../components/Gradient';
 import { PositionBadge } from '../../../components/PositionBadge';
 import { Row } from '../../../components/Row';
-import { getAppliedPenaltyMs } from '../../../domain/standingLabels';
+import { RESULT_COLUMNS } from '../../../domain/resultColumns';
+import { getAppliedPenaltyReason } from '../../../domain/standingLabels';
 import { formatCount } from '../../../domain/text';
 import { MEDAL_GRADIENTS, spacing } from '../../../theme/tokens';
 import { EntrantDetails } from '../components/EntrantDetails';
@@ -15,8 +16,8 @@ import { POSITION_WIDTH, tableStyles } from './tableStyles';
 import { ValueCell } from './ValueCell';
 
 function formatPenaltyReason(row, rankingMethod) {
-  const hasReason = getAppliedPenaltyMs(row, rankingMethod) > 0 && row.penaltyReason !== '';
-  return hasReason ? `Penalty: ${row.penaltyReason}` : '';
+  const reason = getAppliedPenaltyReason(row, rankingMethod);
+  return reason && `Penalty: ${reason}`;
 }
 
 function formatRowLabel(row, table) {
@@ -34,7 +35,7 @@ function formatRowLabel(row, table) {
     ...listMarks(row, table.rankingMethod).map(mark => mark.label),
     formatPenaltyReason(row, table.rankingMethod),
     ...valueLabels,
-    formatCount(row.points, 'point'),
+    row.points !== null && formatCount(row.points, 'point'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -71,16 +72,18 @@ export const ResultRow = memo(function ResultRow({ row, table, isLast }) {
             .map(renderCell)}
         </Fill>
         {table.columns.filter(column => !column.isInline).map(renderCell)}
-        <View style={[tableStyles.valueColumn, { minWidth: table.pointsWidth }]}>
-          <ResultText
-            variant="subtitle"
-            weight="bold"
-            color={row.points > 0 ? 'accentText' : 'textMuted'}
-            isTabular
-          >
-            {row.points}
-          </ResultText>
-        </View>
+        {table.hasPoints && (
+          <View style={[tableStyles.valueColumn, { minWidth: table.pointsWidth }]}>
+            <ResultText
+              variant="subtitle"
+              weight="bold"
+              color={row.points > 0 ? 'accentText' : 'textMuted'}
+              isTabular
+            >
+              {RESULT_COLUMNS.points.formatValue(row)}
+            </ResultText>
+          </View>
+        )}
       </Row>
       {penaltyReason ? (
         <ResultText variant="caption" color="textMuted" style={styles.penaltyReason}>

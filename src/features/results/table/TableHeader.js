@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../../components/CardSegment';
 import { Fill } from '../../../components/Fill';
 import { Row } from '../../../components/Row';
+import { RESULT_COLUMNS } from '../../../domain/resultColumns';
 import { ResultText } from '../components/ResultText';
 import { POSITION_WIDTH, tableStyles } from './tableStyles';
 
@@ -24,9 +25,11 @@ export function TableHeader({ table }) {
               <ColumnTitle>{title}</ColumnTitle>
             </View>
           ))}
-        <View style={[tableStyles.valueColumn, { minWidth: table.pointsWidth }]}>
-          <ColumnTitle>Pts</ColumnTitle>
-        </View>
+        {table.hasPoints && (
+          <View style={[tableStyles.valueColumn, { minWidth: table.pointsWidth }]}>
+            <ColumnTitle>{RESULT_COLUMNS.points.shortTitle}</ColumnTitle>
+          </View>
+        )}
       </Row>
     </CardSegment>
   );

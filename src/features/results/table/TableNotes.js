@@ -19,7 +19,7 @@ function Note({ icon, color, children }) {
 
 /** Explains the purple time, and an order that may differ from the recorded values. */
 export function TableNotes({ table }) {
-  const fastestNames = formatNameList(table.fastestLapRows.map(row => row.name));
+  const fastestNames = formatNameList(table.fastestLapNames);
   return (
     <View>
       {table.fastestLapMs !== null && (

@@ -1,73 +1,62 @@
-import {
-  formatGap,
-  formatOptionalDuration,
-  formatRankingValue,
-  formatTotalTime,
-} from '../../../domain/standingLabels';
-import { isRanked } from '../../../domain/standings';
-import { formatCount, formatInteger } from '../../../domain/text';
+import { RESULT_COLUMNS } from '../../../domain/resultColumns';
+import { hasFastestLap } from '../../../domain/results';
+import { formatCount } from '../../../domain/text';
 
-function formatGapDetail(row, { leader, rankingMethod }) {
-  return row.id === leader.id ? '' : formatGap(row, leader, rankingMethod);
-}
-
-export function hasFastestLap(row, { fastestLapMs }) {
-  return isRanked(row) && row.bestLapMs !== null && row.bestLapMs === fastestLapMs;
-}
+const { laps, bestLap, totalTime, score, gap } = RESULT_COLUMNS;
 
 // `getCell(row, table)` returns `{ text, detail, isFastestLap }`. A column is omitted when its
 // `field` is null in every row. A secondary column can render as one line, by `formatInline`.
 export const COLUMNS_BY_RANKING_METHOD = {
   totalTime: [
     {
-      title: 'Best lap',
+      title: bestLap.title,
       field: 'bestLapMs',
       isSecondary: true,
-      formatInline: (row, { text }) => `Best lap ${text}`,
+      formatInline: (row, { text }) => `${bestLap.title} ${text}`,
       getCell: (row, table) => ({
-        text: formatOptionalDuration(row.bestLapMs),
+        text: bestLap.formatValue(row),
         isFastestLap: hasFastestLap(row, table),
       }),
     },
     {
-      title: 'Total',
+      title: totalTime.title,
       field: 'totalMs',
       getCell: (row, table) => ({
-        text: formatRankingValue(row, table.rankingMethod),
+        text: totalTime.formatValue(row, table),
         detail:
-          formatGapDetail(row, table) || (row.lapCount ? formatCount(row.lapCount, 'lap') : ''),
+          gap.formatValue(row, table) || (row.lapCount ? formatCount(row.lapCount, 'lap') : ''),
       }),
     },
   ],
   bestLap: [
     {
-      title: 'Best lap',
+      title: bestLap.title,
       field: 'bestLapMs',
       getCell: (row, table) => ({
-        text: formatRankingValue(row, table.rankingMethod),
-        detail: formatGapDetail(row, table),
+        text: bestLap.formatValue(row),
+        detail: gap.formatValue(row, table),
         isFastestLap: hasFastestLap(row, table),
       }),
     },
     {
-      title: 'Laps',
+      title: laps.title,
       field: 'totalMs',
       isSecondary: true,
       formatInline: (row, { detail }) => `${formatCount(row.lapCount, 'lap')} · ${detail}`,
       getCell: (row, table) => ({
-        text: formatInteger(row.lapCount),
-        detail: row.lapCount ? formatTotalTime(row, table.rankingMethod) : '',
+        text: laps.formatValue(row),
+        detail: row.lapCount ? totalTime.formatValue(row, table) : '',
       }),
     },
   ],
   totalScore: [
     {
-      title: 'Score',
+      title: score.title,
       field: 'totalScore',
       isLarge: true,
       getCell: (row, table) => ({
-        text: formatRankingValue(row, table.rankingMethod),
-        detail: formatGapDetail(row, table),
+        text: score.formatValue(row),
+        detail: gap.formatValue(row, table),
       }),
     },
   ],

@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy';
-import { findFastestLapMs, hasManualOrder } from '../../../domain/standings';
+import { RESULT_COLUMNS } from '../../../domain/resultColumns';
+import { summarizeResults } from '../../../domain/results';
 import { spacing } from '../../../theme/tokens';
-import { COLUMNS_BY_RANKING_METHOD, hasFastestLap } from './columns';
+import { COLUMNS_BY_RANKING_METHOD } from './columns';
 import { POSITION_WIDTH, ROW_PADDING } from './tableStyles';
 
 // Virtualized rows cannot measure each other, so widths are estimated from character counts.
@@ -17,21 +18,24 @@ function estimateWidth(texts, { characterWidth, minWidth }, fontScale) {
 }
 
 /**
- * Returns what every row of a results table shares: its columns, their widths, and the reference
- * values for gaps and the fastest lap. When `width` leaves too little for the names, a secondary
- * column is marked `isInline` and renders under the name.
+ * Returns what every row of a results table shares: the result of summarizeResults, the columns and
+ * their widths. When `width` leaves too little for the names, a secondary column is marked
+ * `isInline` and renders under the name.
  */
 export function createTable(rows, rankingMethod, { width, fontScale = 1 }) {
-  const table = { rankingMethod, leader: rows[0], fastestLapMs: findFastestLapMs(rows) };
+  const summary = summarizeResults(rows, rankingMethod);
   const columns = COLUMNS_BY_RANKING_METHOD[rankingMethod]
     .filter(column => rows.some(row => row[column.field] !== null))
     .map(column => {
-      const cells = rows.map(row => column.getCell(row, table));
+      const cells = rows.map(row => column.getCell(row, summary));
       const texts = cells.flatMap(({ text, detail = '' }) => [text, detail]);
-      return { ...column, width: estimateWidth(texts, VALUE_METRICS, fontScale) };
+      return {
+        ...column,
+        width: estimateWidth([column.title, ...texts], VALUE_METRICS, fontScale),
+      };
     });
 
-  const pointsTexts = rows.map(row => String(row.points));
+  const pointsTexts = rows.map(RESULT_COLUMNS.points.formatValue);
   const pointsWidth = estimateWidth(pointsTexts, POINTS_METRICS, fontScale);
   const names = rows.map(row => row.name);
   const requiredWidth =
@@ -41,13 +45,11 @@ export function createTable(rows, rankingMethod, { width, fontScale = 1 }) {
     pointsWidth;
 
   return {
-    ...table,
+    ...summary,
     columns: columns.map(column => ({
       ...column,
       isInline: Boolean(column.isSecondary) && requiredWidth > width,
     })),
     pointsWidth,
-    fastestLapRows: rows.filter(row => hasFastestLap(row, table)),
-    isManualOrder: hasManualOrder(rows),
   };
 }

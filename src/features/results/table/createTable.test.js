@@ -17,7 +17,7 @@ function buildTable(entrants, rankingMethod, options = { width: 358 }) {
 
 describe('createTable columns', () => {
   test.each([
-    ['totalTime', ['Best lap', 'Total']],
+    ['totalTime', ['Best lap', 'Total time']],
     ['bestLap', ['Best lap', 'Laps']],
     ['totalScore', ['Score']],
   ])('are titled for %s', (rankingMethod, expected) => {
@@ -57,7 +57,7 @@ describe('createTable cells', () => {
   test('show the lap count of the leader and the gap of the others', () => {
     const { cells } = buildTable([ANA, BEN], 'totalTime');
 
-    expect(cells.map(row => row.Total)).toEqual([
+    expect(cells.map(row => row['Total time'])).toEqual([
       { text: '02:00.000', detail: '2 laps' },
       { text: '02:01.500', detail: '+1.500' },
     ]);
