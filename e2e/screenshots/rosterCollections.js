@@ -6,7 +6,7 @@ import {
 } from '../../test/builders';
 
 export const LONG_NAME = 'Maximiliana Wolfeschlegelstein-Bergdorff';
-export const LONG_TEAM_NAME = 'Northern Lights Endurance Racing Academy';
+const LONG_TEAM_NAME = 'Northern Lights Endurance Racing Academy';
 
 const INVITE_STATUSES = ['confirmed', 'confirmed', 'invited', 'none', 'confirmed', 'none'];
 

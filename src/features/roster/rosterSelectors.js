@@ -1,13 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import { isPlayer } from '../../domain/event';
+import { isClosed, isPlayer } from '../../domain/event';
+import { formatPlayerCount } from '../../domain/eventLabels';
+import { formatRoleCounts } from '../../domain/rosterLabels';
 import { sortByName } from '../../domain/text';
+import { selectEventRoles } from '../catalog/catalogSlice';
 import { selectEvent } from '../events/eventsSlice';
 import { selectParticipantsById } from '../participants/participantsSlice';
 import { selectTeams, selectTeamsById } from '../teams/teamsSlice';
 
-// Every exported selector takes (state, eventId), and returns an empty list for a deleted event.
+// Every exported selector takes (state, eventId), and returns an empty value for a deleted event.
 
 const EMPTY_LIST = [];
 
@@ -24,6 +27,22 @@ export const selectRosterEntries = createSelector(
       participant: participantsById[member.participantId],
       team: teamsById[member.teamId],
     }));
+  },
+);
+
+/** Returns what the Roster tab shows of the event itself, as primitives for a shallow comparison. */
+export const selectRosterSummary = createSelector(
+  [selectEvent, selectEventRoles],
+  (event, roles) => {
+    if (!event) {
+      return {};
+    }
+    return {
+      title: formatPlayerCount(event),
+      caption: formatRoleCounts(event, roles) || 'No host',
+      isEventClosed: isClosed(event),
+      isTeamEvent: event.entrantType === 'team',
+    };
   },
 );
 

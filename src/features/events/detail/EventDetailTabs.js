@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Fill } from '../../../components/Fill';
 import { ResultsTab } from '../../results/components/ResultsTab';
 import { EventTeamsTab } from '../../roster/components/EventTeamsTab';
@@ -7,10 +7,8 @@ import { UnderlineTabs } from './UnderlineTabs';
 
 const TAB_COMPONENTS = { Roster: RosterTab, Teams: EventTeamsTab, Results: ResultsTab };
 
-export function EventDetailTabs({ event }) {
-  const [selectedLabel, setSelectedLabel] = useState(
-    event.status === 'finished' ? 'Results' : 'Roster',
-  );
+export const EventDetailTabs = memo(function EventDetailTabs({ eventId, isFinished }) {
+  const [selectedLabel, setSelectedLabel] = useState(isFinished ? 'Results' : 'Roster');
   const SelectedTab = TAB_COMPONENTS[selectedLabel];
   return (
     <>
@@ -20,8 +18,8 @@ export function EventDetailTabs({ event }) {
         onChange={setSelectedLabel}
       />
       <Fill>
-        <SelectedTab eventId={event.id} />
+        <SelectedTab eventId={eventId} />
       </Fill>
     </>
   );
-}
+});

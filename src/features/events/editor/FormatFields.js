@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { FormField } from '../../../components/form/FormField';
 import { SegmentedField } from '../../../components/form/SegmentedField';
@@ -31,6 +32,8 @@ export function FormatFields({ form, event }) {
   const { control } = form;
   const categories = useSelector(selectCategories);
   const modes = useSelector(selectModes);
+  const categoryOptions = useMemo(() => categories.map(toCategoryOption), [categories]);
+  const modeOptions = useMemo(() => modes.map(toModeOption), [modes]);
   const {
     format,
     handleCategoryChange,
@@ -48,7 +51,7 @@ export function FormatFields({ form, event }) {
         control={control}
         name="categoryId"
         label="Category"
-        options={categories.map(toCategoryOption)}
+        options={categoryOptions}
         onChange={handleCategoryChange}
       />
       <FormField
@@ -56,7 +59,7 @@ export function FormatFields({ form, event }) {
         control={control}
         name="modeId"
         label="Mode"
-        options={modes.map(toModeOption)}
+        options={modeOptions}
         onChange={handleModeChange}
       />
     </FieldRow>

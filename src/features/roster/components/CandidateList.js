@@ -67,7 +67,7 @@ export function CandidateList({ event, query, header, onAddPress }) {
       />
       {openParticipantId !== null && (
         <MemberSheet
-          event={event}
+          eventId={event.id}
           participantId={openParticipantId}
           onClose={() => setOpenParticipantId(null)}
         />

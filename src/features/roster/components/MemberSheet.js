@@ -7,6 +7,7 @@ import { Sheet, SheetScrollView } from '../../../components/overlay/Sheet';
 import { Row } from '../../../components/Row';
 import { isClosed } from '../../../domain/event';
 import { findRosterMember } from '../../../domain/roster';
+import { selectEvent } from '../../events/eventsSlice';
 import { selectParticipant } from '../../participants/participantsSlice';
 import {
   removeFromRoster,
@@ -27,19 +28,20 @@ const INVITE_STATUS_OPTIONS = [
 ];
 
 /** One roster member's roles, team and invite status, each saved as soon as it is tapped. */
-export function MemberSheet({ event, participantId, onClose }) {
+export function MemberSheet({ eventId, participantId, onClose }) {
   const navigation = useNavigation();
+  const event = useSelector(state => selectEvent(state, eventId));
   const participant = useSelector(state => selectParticipant(state, participantId));
-  const changeRoster = useRosterChange(event.id);
-  const sendInvite = useSendInvite(event.id);
-  const member = findRosterMember(event, participantId);
+  const changeRoster = useRosterChange(eventId);
+  const sendInvite = useSendInvite(eventId);
+  const member = event && findRosterMember(event, participantId);
   if (!member) {
     return null;
   }
 
   function handleEditPress() {
     onClose();
-    navigation.navigate('ParticipantEditor', { participantId, eventId: event.id });
+    navigation.navigate('ParticipantEditor', { participantId, eventId });
   }
 
   async function handleRemovePress() {

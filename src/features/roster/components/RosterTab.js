@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,12 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { NoMatchState } from '../../../components/NoMatchState';
 import { Row } from '../../../components/Row';
 import { useSearch } from '../../../components/useSearch';
-import { isClosed } from '../../../domain/event';
-import { formatPlayerCount } from '../../../domain/eventLabels';
-import { formatRoleCounts } from '../../../domain/rosterLabels';
-import { selectEventRoles } from '../../catalog/catalogSlice';
-import { selectEvent } from '../../events/eventsSlice';
-import { selectRosterEntries } from '../rosterSelectors';
+import { selectRosterEntries, selectRosterSummary } from '../rosterSelectors';
 
 import { useSendInvite } from '../useSendInvite';
 import { MemberSheet } from './MemberSheet';
@@ -28,21 +23,20 @@ const getEntryText = ({ participant, team }) =>
 
 export function RosterTab({ eventId }) {
   const navigation = useNavigation();
-  const event = useSelector(state => selectEvent(state, eventId));
+  const { title, caption, isEventClosed, isTeamEvent } = useSelector(
+    state => selectRosterSummary(state, eventId),
+    shallowEqual,
+  );
   const entries = useSelector(state => selectRosterEntries(state, eventId));
-  const roles = useSelector(selectEventRoles);
   const sendInvite = useSendInvite(eventId);
   const { query, setQuery, matches, isSearchable } = useSearch(entries, getEntryText);
   const [openParticipantId, setOpenParticipantId] = useState(null);
-  if (!event) {
-    return null;
-  }
 
   const openAddParticipants = () => navigation.navigate('AddParticipants', { eventId });
   const openImport = () => navigation.navigate('Import', { eventId, kind: 'roster' });
 
   if (entries.length === 0) {
-    return isClosed(event) ? (
+    return isEventClosed ? (
       <EmptyState
         icon="account-multiple-outline"
         tone="neutral"
@@ -84,18 +78,15 @@ export function RosterTab({ eventId }) {
         renderRow={entry => (
           <RosterRow
             {...entry}
-            isTeamEvent={event.entrantType === 'team'}
+            isTeamEvent={isTeamEvent}
             onPress={setOpenParticipantId}
-            onInvitePress={isClosed(event) ? undefined : sendInvite}
+            onInvitePress={isEventClosed ? undefined : sendInvite}
           />
         )}
         header={
           <>
-            <TabSummary
-              title={formatPlayerCount(event)}
-              caption={formatRoleCounts(event, roles) || 'No host'}
-            >
-              {!isClosed(event) && (
+            <TabSummary title={title} caption={caption}>
+              {!isEventClosed && (
                 <IconButton icon="tray-arrow-down" label="Import roster" onPress={openImport} />
               )}
               <Button
@@ -115,7 +106,7 @@ export function RosterTab({ eventId }) {
       />
       {openParticipantId !== null && (
         <MemberSheet
-          event={event}
+          eventId={eventId}
           participantId={openParticipantId}
           onClose={() => setOpenParticipantId(null)}
         />
