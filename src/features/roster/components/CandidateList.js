@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { CardList } from '../../../components/CardList';
 import { EmptyStateContent } from '../../../components/EmptyState';
@@ -35,9 +35,7 @@ function useCandidates(query) {
 
 /** The saved participants. A tap adds one to the roster, or opens the sheet of one already on it. */
 export function CandidateList({ event, query, header, onAddPress }) {
-  // The rows follow in a later render, so that mounting them never delays the next keystroke.
-  const deferredQuery = useDeferredValue(query);
-  const candidates = useCandidates(deferredQuery);
+  const candidates = useCandidates(query);
   const membersById = useMemo(() => keyBy(event.roster, 'participantId'), [event.roster]);
   const [openParticipantId, setOpenParticipantId] = useState(null);
 
