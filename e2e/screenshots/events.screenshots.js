@@ -10,6 +10,18 @@ import {
   SEASON_COLLECTIONS,
 } from './eventCollections';
 
+// Runs in the page. The repository parses stored laps as a JSON array that starts at round 1, lap 1.
+function injectLapTimeReadFailure() {
+  const parseJson = JSON.parse;
+  JSON.parse = (text, reviver) => {
+    if (String(text).startsWith('[1,1,')) {
+      throw new Error('Injected read failure');
+    }
+    return parseJson(text, reviver);
+  };
+  console.error = () => {};
+}
+
 test('Home, Events and Event Editor on a fresh install', async ({ page }) => {
   await openApp(page);
   await captureScreen(page, 'home-empty');
@@ -57,6 +69,15 @@ test('Home and Events with five live events', async ({ page }) => {
   await captureScreen(page, 'home-many-live');
   await tapButton(page, '2 more live events');
   await captureScreen(page, 'events-many-live');
+});
+
+test('Home and Event Editor when the lap times fail to load', async ({ page }) => {
+  await page.addInitScript(injectLapTimeReadFailure);
+  await openApp(page, { collections: SEASON_COLLECTIONS });
+  await captureScreen(page, 'home-load-error');
+  await tapButton(page, /^Live: /);
+  await tapButton(page, 'Edit event');
+  await captureScreen(page, 'event-editor-load-error');
 });
 
 test('Event Detail before the start', async ({ page }) => {
