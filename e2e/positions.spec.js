@@ -1,15 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import { buildEventCollections, buildLapTimes, SCORE_EVENT_DETAILS } from '../test/builders';
-import {
-  expectToast,
-  getButton,
-  getField,
-  getText,
-  openApp,
-  restartApp,
-  tapButton,
-} from './support/app';
+import { buildLapTimes, SCORE_EVENT_DETAILS } from '../test/builders';
+import { expectToast, getButton, getField, getText, restartApp, tapButton } from './support/app';
 import { resumeEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import {
@@ -22,6 +14,7 @@ import {
   openPositions,
 } from './support/positions';
 import { expectResultOrder, expectResults } from './support/results';
+import { openLiveControl } from './support/timing';
 import { dragVertically, getCenter } from './support/touch';
 
 const TOTALS_MS = { Ana: 69_000, Ben: 67_000, Cleo: 70_000, Dev: 68_000 };
@@ -31,8 +24,7 @@ const LARGE_TOTALS_MS = Object.fromEntries(
 );
 
 async function openEditor(page, options) {
-  await openApp(page, { collections: buildEventCollections({ status: 'live', ...options }) });
-  await resumeEvent(page);
+  await openLiveControl(page, options);
   await openPositions(page);
 }
 

@@ -1,11 +1,9 @@
 import range from 'lodash/range';
-import { buildEventCollections } from '../test/builders';
 import {
   advanceClock,
   expectToast,
   getButton,
   getField,
-  openApp,
   restartApp,
   tapButton,
 } from './support/app';
@@ -13,7 +11,7 @@ import { resumeEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { getFinishReview, openFinishReview, openPositions } from './support/positions';
 import { getTile, openStopwatch, recordLap, startAll } from './support/stopwatch';
-import { getSheet } from './support/timing';
+import { getSheet, openLiveControl } from './support/timing';
 import { dragVertically, getCenter, startTouch } from './support/touch';
 
 // Laps last minutes, so the seconds that a test itself takes never change the asserted digits.
@@ -21,13 +19,7 @@ const LAP_MS = 600_000;
 const LARGE_FIELD = range(1, 41).map(number => `Driver ${number}`);
 
 async function openRace(page, options) {
-  const collections = buildEventCollections({
-    status: 'live',
-    players: ['Ana', 'Ben', 'Cleo'],
-    ...options,
-  });
-  await openApp(page, { collections });
-  await resumeEvent(page);
+  await openLiveControl(page, { players: ['Ana', 'Ben', 'Cleo'], ...options });
   await openStopwatch(page);
 }
 
@@ -52,7 +44,6 @@ test('a restart in mid-lap keeps the clock and the running lap', async ({ page }
 
   await restartApp(page);
   await resumeEvent(page);
-  await openStopwatch(page);
 
   await expect(page.getByRole('timer')).toHaveText(/^20:/);
   await recordLap(page, 'Ana', LAP_MS / 2);

@@ -1,10 +1,18 @@
 import { buildParticipant, buildTeam } from '../test/builders';
-import { dismissToast, expectToast, openApp, openTab, tapButton } from './support/app';
+import {
+  dismissToast,
+  expectToast,
+  openApp,
+  openTab,
+  tapButton,
+  tapDialogButton,
+} from './support/app';
 import { createEvent, startEvent } from './support/events';
 import { test } from './support/fixtures';
-import { finishEvent } from './support/positions';
+import { dragEntrant, finishEvent, openFinishReview, openPositions } from './support/positions';
 import { expectResults } from './support/results';
-import { fillRound } from './support/timing';
+import { getTile, openStopwatch, recordLap } from './support/stopwatch';
+import { enterLapTime, fillRound, openLiveControl } from './support/timing';
 
 // In name order, which is the order in which "Select all" links the teams.
 const SCORES_BY_TEAM_NAME = {
@@ -58,5 +66,35 @@ test('an 8-team cup runs from linking teams to results by score', async ({ page 
     { name: 'Comet', medal: null, points: 8 },
     { name: 'Echo', medal: null, points: 6 },
     { name: 'Havoc', medal: null, points: 4 },
+  ]);
+});
+
+test('a team race runs through the grid, stopwatch, positions and Finish review', async ({
+  page,
+}) => {
+  const teams = { Apex: ['Ana', 'Bo'], Blaze: ['Cy'], Comet: ['Dev'], Drift: ['Eli'] };
+  await openLiveControl(page, { entrantType: 'team', teams, laps: 1 });
+  await enterLapTime(page, 'Apex', { lap: 1 }, '01:07.500');
+  await enterLapTime(page, 'Blaze', { lap: 1 }, '01:07.500');
+
+  await openStopwatch(page);
+  await getTile(page, 'Comet').tap();
+  await expectToast(page, 'Clock started for Comet');
+  await recordLap(page, 'Comet', 70_000);
+
+  await openPositions(page);
+  await dragEntrant(page, 'Blaze', 'Apex');
+  await expectToast(page, 'Blaze moved to P1');
+
+  await openFinishReview(page);
+  await tapButton(page, /Drift has no times/);
+  await tapDialogButton(page, 'Mark as did not start');
+  await tapButton(page, 'Finish');
+
+  await expectResults(page, [
+    { name: 'Blaze', medal: 'gold', points: 25 },
+    { name: 'Apex', medal: 'silver', points: 18 },
+    { name: 'Comet', medal: 'bronze', points: 15 },
+    { name: 'Drift', medal: null, points: 0 },
   ]);
 });

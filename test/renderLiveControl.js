@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEventCollections, EVENT_ID } from './builders';
 import { renderApp } from './renderApp';
 
@@ -14,9 +14,21 @@ export async function renderLiveControl(eventOptions) {
     route: { name: 'LiveControl', params: { eventId: EVENT_ID } },
   });
 
+  // A button built on a gesture has no press handler, so it is activated as a screen reader does.
+  async function pressButton(button) {
+    if (button.props.onAccessibilityAction) {
+      const nativeEvent = { actionName: 'activate' };
+      await act(async () => {
+        fireEvent(button, 'accessibilityAction', { nativeEvent });
+      });
+    } else {
+      await app.user.press(button);
+    }
+  }
+
   async function pressButtons(...names) {
     for (const name of names) {
-      await app.user.press(await screen.findByRole('button', { name }));
+      await pressButton(await screen.findByRole('button', { name }));
     }
   }
 

@@ -1,13 +1,6 @@
 import range from 'lodash/range';
-import {
-  buildEventCollections,
-  buildLapTimes,
-  buildScores,
-  SCORE_EVENT_DETAILS,
-  TEST_NOW,
-} from '../../test/builders';
-import { getField, openApp, tapButton, tapDialogButton } from '../support/app';
-import { resumeEvent } from '../support/events';
+import { buildLapTimes, buildScores, SCORE_EVENT_DETAILS, TEST_NOW } from '../../test/builders';
+import { getField, tapButton, tapDialogButton } from '../support/app';
 import { test } from '../support/fixtures';
 import {
   getDragHandle,
@@ -17,7 +10,7 @@ import {
   openPositions,
 } from '../support/positions';
 import { openStopwatch, recordLap } from '../support/stopwatch';
-import { closeSheet } from '../support/timing';
+import { closeSheet, openLiveControl } from '../support/timing';
 import { getCenter, startTouch } from '../support/touch';
 import { captureScreen } from './captureScreen';
 
@@ -41,10 +34,7 @@ const PLAYERS = Object.keys(RACE_TIMING);
 const LONG_NAMES = range(100, 220).map(number => `Maximiliana Wolkenstein-Rodenegg Jr. ${number}`);
 
 async function openLiveEvent(page, options) {
-  await openApp(page, {
-    collections: buildEventCollections({ status: 'live', players: PLAYERS, ...options }),
-  });
-  await resumeEvent(page);
+  await openLiveControl(page, { players: PLAYERS, ...options });
 }
 
 test('a race in progress', async ({ page }) => {

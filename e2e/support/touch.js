@@ -2,6 +2,8 @@
 
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_DURATION_MS = 30;
+const DOUBLE_TAP_INTERVAL_MS = 150;
+const TAP_RESPONSE_MS = 300;
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -32,4 +34,30 @@ export async function dragVertically(page, locator, distanceY) {
     await page.waitForTimeout(DRAG_STEP_DURATION_MS);
   }
   await touch.release();
+}
+
+/** Taps twice at the centre of `locator`, whatever the first tap puts there. */
+export async function doubleTap(page, locator) {
+  await locator.tap({ trial: true });
+  const { x, y } = await getCenter(locator);
+  // The second tap does not wait for the first, so a busy page cannot lengthen the interval.
+  await Promise.all([
+    page.touchscreen.tap(x, y),
+    page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS).then(() => page.touchscreen.tap(x, y)),
+  ]);
+  await page.waitForTimeout(TAP_RESPONSE_MS);
+}
+
+/** Taps each of `locators`, putting the next finger down before the previous one lifts. */
+export async function tapWithOverlap(page, locators) {
+  await locators[0].tap({ trial: true });
+  const centers = await Promise.all(locators.map(getCenter));
+  const points = centers.map((center, id) => ({ ...center, id }));
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const [index, point] of points.entries()) {
+    await dispatchTouch('touchStart', points.slice(index, index + 2));
+    await dispatchTouch('touchEnd', [point]);
+  }
 }

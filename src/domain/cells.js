@@ -1,10 +1,12 @@
+import isMatch from 'lodash/isMatch';
+import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import { usesLaps } from './event';
-import { countRoundLaps, findEmptyLap, putLapTime } from './lapEdits';
-import { MIN_LAP_MS } from './limits';
-import { putScore } from './scores';
+import { countRoundLaps, findEmptyLap, findLapTime } from './lapEdits';
+import { findScore } from './scores';
 
 // A cell is `{ entrantId, round, lap }`. A score event has one cell a round, whose `lap` is null.
+// A `direction` is 'entrant' (down a column) or 'lap' (along a row). Searches skip DNF, DNS and DSQ.
 
 function isCompeting(entrant) {
   return entrant.finishStatus === 'classified';
@@ -16,63 +18,84 @@ function countRoundValues(event, entrant, round) {
     : entrant.scores.filter(score => score.round === round).length;
 }
 
-/** Returns the entrant's first empty cell from `cell.lap` onward, or null. */
-function findEntrantEmptyCell(event, entrant, { round, lap: firstLap }) {
-  const lap = usesLaps(event) ? findEmptyLap(entrant.lapTimes, { round, lap: firstLap }) : null;
-  const hasEmptyCell = usesLaps(event)
-    ? lap <= event.laps
-    : countRoundValues(event, entrant, round) === 0;
-  return hasEmptyCell && isCompeting(entrant) ? { entrantId: entrant.id, round, lap } : null;
+export function isCellFilled(entrant, cell) {
+  return cell.lap === null
+    ? findScore(entrant.scores, cell.round) !== null
+    : findLapTime(entrant.lapTimes, cell) !== undefined;
 }
 
-/** Returns the first empty cell of `entrants` from `cell.lap` onward, in the order of `direction`. */
-function findEmptyCell({ event, entrants }, cell, direction) {
-  let firstCell = null;
+/** Returns the first empty cell in one column, or null. */
+function searchColumn(entrants, { round, lap }) {
+  const entrant = entrants.find(
+    candidate => isCompeting(candidate) && !isCellFilled(candidate, { round, lap }),
+  );
+  return entrant ? { entrantId: entrant.id, round, lap } : null;
+}
+
+/** Returns the first empty cell in one row from `start.lap` onward, or null. */
+function searchRow(event, entrant, start) {
+  const lap = findEmptyLap(entrant.lapTimes, start);
+  return isCompeting(entrant) && lap <= event.laps
+    ? { entrantId: entrant.id, round: start.round, lap }
+    : null;
+}
+
+/** Returns the first empty cell, column by column from `start.lap` onward, or null. */
+function searchColumns(event, entrants, start) {
+  const cells = entrants.map(entrant => searchRow(event, entrant, start));
+  return minBy(cells.filter(Boolean), 'lap') ?? null;
+}
+
+/** Returns the first empty cell of `round`, row by row, or null. */
+function searchRows(event, entrants, round) {
   for (const entrant of entrants) {
-    const emptyCell = findEntrantEmptyCell(event, entrant, cell);
-    if (emptyCell && (direction === 'lap' || emptyCell.lap === cell.lap)) {
-      return emptyCell;
-    }
-    if (emptyCell && (!firstCell || emptyCell.lap < firstCell.lap)) {
-      firstCell = emptyCell;
+    const cell = searchRow(event, entrant, { round, lap: 1 });
+    if (cell) {
+      return cell;
     }
   }
-  return firstCell;
+  return null;
 }
 
-/** `direction` is 'entrant' (down a column) or 'lap' (along a row). DNF, DNS and DSQ are skipped. */
-export function findFirstEmptyCell(eventData, round, direction) {
-  return findEmptyCell(eventData, { round, lap: usesLaps(eventData.event) ? 1 : null }, direction);
+export function findFirstEmptyCell({ event, entrants }, round, direction) {
+  if (!usesLaps(event)) {
+    return searchColumn(entrants, { round, lap: null });
+  }
+  return direction === 'lap'
+    ? searchRows(event, entrants, round)
+    : searchColumns(event, entrants, { round, lap: 1 });
 }
 
-/** Returns `entrant` with a placeholder value in `cell`, so that a search passes over it. */
-function fillCell(entrant, { round, lap }) {
-  return lap === null
-    ? { ...entrant, scores: putScore(entrant.scores, round, 0) }
-    : { ...entrant, lapTimes: putLapTime(entrant.lapTimes, { round, lap, ms: MIN_LAP_MS }) };
+function findLaterEmptyCell({ event, entrants }, cell, direction) {
+  const rowIndex = entrants.findIndex(entrant => entrant.id === cell.entrantId);
+  const laterEntrants = entrants.slice(rowIndex + 1);
+  if (!usesLaps(event)) {
+    return searchColumn(laterEntrants, cell);
+  }
+  const nextLap = { round: cell.round, lap: cell.lap + 1 };
+  return direction === 'lap'
+    ? (searchRow(event, entrants[rowIndex], nextLap) ??
+        searchRows(event, laterEntrants, cell.round))
+    : (searchColumn(laterEntrants, cell) ?? searchColumns(event, entrants, nextLap));
 }
 
 /** Returns the empty cell that follows `cell` in its round, wrapping around, or null. */
-export function findNextEmptyCell({ event, entrants }, cell, direction) {
-  const { round } = cell;
-  const rowIndex = entrants.findIndex(entrant => entrant.id === cell.entrantId);
-  const filledEntrant = fillCell(entrants[rowIndex], cell);
-  const allRows = { event, entrants: entrants.toSpliced(rowIndex, 1, filledEntrant) };
-  const laterRows = { event, entrants: entrants.slice(rowIndex + 1) };
+export function findNextEmptyCell(eventData, cell, direction) {
+  const nextCell =
+    findLaterEmptyCell(eventData, cell, direction) ??
+    findFirstEmptyCell(eventData, cell.round, direction);
+  return isMatch(nextCell, cell) ? null : nextCell;
+}
 
-  let nextCell;
-  if (direction === 'lap' || !usesLaps(event)) {
-    nextCell =
-      findEntrantEmptyCell(event, filledEntrant, cell) ??
-      findFirstEmptyCell(laterRows, round, 'lap');
-  } else {
-    const cellBelow = findEmptyCell(laterRows, cell, direction);
-    nextCell =
-      cellBelow?.lap === cell.lap
-        ? cellBelow
-        : findEmptyCell(allRows, { round, lap: cell.lap + 1 }, direction);
+/** findNextEmptyCell, except that under best lap an entrant with one time in the round lacks none. */
+export function findNextMissingCell({ event, entrants }, cell, direction) {
+  if (event.rankingMethod !== 'bestLap') {
+    return findNextEmptyCell({ event, entrants }, cell, direction);
   }
-  return nextCell ?? findFirstEmptyCell(allRows, round, direction);
+  const untimedEntrants = entrants.filter(
+    ({ id, lapTimes }) => id !== cell.entrantId && countRoundLaps(lapTimes, cell.round) === 0,
+  );
+  return searchColumn(untimedEntrants, { round: cell.round, lap: 1 });
 }
 
 export function countRecordedCells({ event, entrants }, round) {

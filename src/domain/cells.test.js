@@ -5,7 +5,12 @@ import {
   SCORE_EVENT_DETAILS,
   toEntrantId,
 } from '../../test/builders';
-import { findFirstEmptyCell, findNextEmptyCell, summarizeMissingCells } from './cells';
+import {
+  findFirstEmptyCell,
+  findNextEmptyCell,
+  findNextMissingCell,
+  summarizeMissingCells,
+} from './cells';
 
 const FIRST_ROUND = { firstRound: 1, lastRound: 1 };
 
@@ -83,6 +88,17 @@ test.each([
   ['lap', ['Ana', 2]],
 ])('findFirstEmptyCell in direction %s returns %j', (direction, expected) => {
   expect(findFirstEmptyCell(buildRace({ Ana: buildTiming(10) }), 1, direction)).toEqual(
+    buildCell(...expected),
+  );
+});
+
+test.each([
+  ['totalTime', ['Bo', 1]],
+  ['bestLap', ['Cy', 1]],
+])('findNextMissingCell under %s returns %j', (rankingMethod, expected) => {
+  const eventData = buildRace({ Bo: buildTiming(null, 10) }, { rankingMethod });
+
+  expect(findNextMissingCell(eventData, buildCell('Ana', 1), 'entrant')).toEqual(
     buildCell(...expected),
   );
 });

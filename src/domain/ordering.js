@@ -4,9 +4,9 @@ import { object, string } from 'yup';
 import { getEntrant, updateEntrants } from './entrant';
 import { RuleError } from './RuleError';
 import {
-  awardPointsAndMedals,
   calculateStandings,
   findTies,
+  getMedal,
   getTieKey,
   hasManualOrder,
   hasRankingValue,
@@ -41,10 +41,8 @@ export function findRecordedTies(standings, rankingMethod) {
 
 /** Returns the medal of a position that a recorded value or a manual order supports, or null. */
 export function getProvisionalMedal(standing, rankingMethod) {
-  const [{ medal }] = awardPointsAndMedals([standing], []);
-  return hasRankingValue(standing, rankingMethod) || standing.manualPosition !== null
-    ? medal
-    : null;
+  const isSupported = hasRankingValue(standing, rankingMethod) || standing.manualPosition !== null;
+  return isSupported ? getMedal(standing) : null;
 }
 
 /** The schema of `{ position }`, as a number or as typed text. */

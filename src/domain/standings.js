@@ -143,11 +143,15 @@ export function calculateStandings(entrants, rankingMethod) {
   return hasManualOrder(entrants) ? applyManualOrder(standings) : standings;
 }
 
+export function getMedal(standing) {
+  return isRanked(standing) ? (MEDALS[standing.position - 1] ?? null) : null;
+}
+
 export function awardPointsAndMedals(rankedEntrants, pointsScheme) {
   return rankedEntrants.map(entrant => ({
     ...entrant,
     points: isRanked(entrant) ? (pointsScheme[entrant.position - 1] ?? 0) : 0,
-    medal: isRanked(entrant) ? (MEDALS[entrant.position - 1] ?? null) : null,
+    medal: getMedal(entrant),
   }));
 }
 

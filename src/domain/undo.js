@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
+import max from 'lodash/max';
 import pick from 'lodash/pick';
 import { INITIAL_TIMING_FIELDS } from './entrant';
-import { hasManualOrder } from './standings';
 
 const TIMING_FIELD_NAMES = Object.keys(INITIAL_TIMING_FIELDS);
 
@@ -18,18 +18,20 @@ export function createUndoStep(before, after, description) {
     const fieldNames = TIMING_FIELD_NAMES.filter(name => entrant[name] !== nextEntrant[name]);
     return [pick(entrant, ['id', ...fieldNames])];
   });
-  return { description, patches, wasManualOrder: hasManualOrder(before.entrants) };
+  return { description, patches, entrantCount: before.entrants.length };
 }
 
-export function applyUndoStep(eventData, { patches, wasManualOrder }) {
+export function applyUndoStep(eventData, { patches, entrantCount }) {
   const patchesById = keyBy(patches, 'id');
-  const entrants = eventData.entrants.map(entrant => {
+  const restoredEntrants = eventData.entrants.slice(0, entrantCount).map(entrant => {
     const patch = patchesById[entrant.id];
-    const restoredEntrant = patch ? { ...entrant, ...patch } : entrant;
-    // An entrant added after the step has no patch, but must leave an undone manual order too.
-    return !wasManualOrder && restoredEntrant.manualPosition !== null
-      ? { ...restoredEntrant, manualPosition: null }
-      : restoredEntrant;
+    return patch ? { ...entrant, ...patch } : entrant;
   });
-  return { ...eventData, entrants };
+  // Entrants added after the step have no patch. They join the restored order, if manual, last.
+  const lastManualPosition = max(restoredEntrants.map(entrant => entrant.manualPosition));
+  const addedEntrants = eventData.entrants.slice(entrantCount).map((entrant, index) => ({
+    ...entrant,
+    manualPosition: lastManualPosition ? lastManualPosition + index + 1 : null,
+  }));
+  return { ...eventData, entrants: [...restoredEntrants, ...addedEntrants] };
 }

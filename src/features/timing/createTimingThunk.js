@@ -11,8 +11,8 @@ import { undoStepPushed } from './undoSlice';
  * `eventId`, and `entrantId` where the change concerns one entrant.
  *
  * - `update(eventData, payload)` returns the new event data, or throws a RuleError.
- * - `describe(payload, standing)` returns a toast with an `undoDescription`. `standing` is the
- *   entrant's after the change, and `undoDescription` completes the sentence "Undid …".
+ * - `describe(payload, standing, entrants)` returns a toast with an `undoDescription`, which
+ *   completes the sentence "Undid …". `standing` and `entrants` are those after the change.
  */
 export function createTimingThunk(update, describe) {
   return createWriteThunk(async (payload, { dispatch, getState, commitChanges }) => {
@@ -25,6 +25,7 @@ export function createTimingThunk(update, describe) {
     const { undoDescription, ...toast } = describe(
       payload,
       selectStanding(getState(), eventId, entrantId),
+      after.entrants,
     );
     dispatch(undoStepPushed({ eventId, step: createUndoStep(before, after, undoDescription) }));
     dispatch(toastShown({ ...toast, action: { type: 'undo', eventId } }));

@@ -8,8 +8,8 @@ import {
   removeLapTime,
   splitLap,
 } from '../../domain/lapEdits';
-import { formatDuration } from '../../domain/lapTime';
 import { createTimingThunk } from './createTimingThunk';
+import { describeSavedLap } from './describeSavedLap';
 
 // Every payload here has the cell: `{ eventId, entrantId, round, lap }`.
 
@@ -20,18 +20,14 @@ function updateLapTimes(eventData, entrantId, update) {
   return updatedData;
 }
 
-/** Saves `ms`, keeping the cell's invalid mark. `outlierKind` makes the toast a warning. */
+/** Saves `ms`, keeping the cell's invalid mark. */
 export const saveLapTime = createTimingThunk(
   (eventData, { entrantId, round, lap, ms }) =>
     updateLapTimes(eventData, entrantId, lapTimes => {
       const isInvalid = findLapTime(lapTimes, { round, lap })?.isInvalid ?? false;
       return putLapTime(lapTimes, { round, lap, ms, isInvalid });
     }),
-  ({ lap, ms, outlierKind }, { name, position }) => ({
-    message: `Saved ${formatDuration(ms)} · ${name} is P${position}`,
-    ...(outlierKind && { tone: 'warning', detail: `That lap is unusually ${outlierKind}` }),
-    undoDescription: `${formatDuration(ms)} for ${name}, lap ${lap}`,
-  }),
+  describeSavedLap,
 );
 
 export const clearLapTime = createTimingThunk(

@@ -26,4 +26,5 @@ export const undoReducer = undoSlice.reducer;
 export const { undoStepPushed, undoStepPopped, undoHistoryCleared } = undoSlice.actions;
 
 export const selectLastUndoStep = (state, eventId) => state.undo[eventId]?.at(-1);
-export const selectCanUndo = (state, eventId) => selectLastUndoStep(state, eventId) !== undefined;
+export const selectUndoStepCount = (state, eventId) => state.undo[eventId]?.length ?? 0;
+export const selectCanUndo = (state, eventId) => selectUndoStepCount(state, eventId) > 0;

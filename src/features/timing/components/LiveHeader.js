@@ -7,6 +7,9 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { undoLastChange } from '../undoLastChange';
 import { selectCanUndo } from '../undoSlice';
 
+// The typeface's own space is too narrow to separate two labels.
+const EN_SPACE = '\u2002';
+
 export function LiveHeader({ event }) {
   const eventId = event.id;
   const dispatch = useDispatch();
@@ -16,7 +19,7 @@ export function LiveHeader({ event }) {
     <>
       <Icon name="circle" size={8} color="error" />
       <AppText variant="caption" weight="bold" color="error">
-        {' LIVE   '}
+        {`${EN_SPACE}LIVE${EN_SPACE}`}
       </AppText>
       <AppText variant="caption" color="textMuted">
         Round {event.currentRound} of {event.rounds}

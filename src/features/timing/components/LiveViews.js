@@ -1,16 +1,22 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
 import { DeferredContent } from '../../../components/DeferredContent';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { findNextMissingCell } from '../../../domain/cells';
 import { usesLaps } from '../../../domain/event';
+import { countRunningLaps } from '../../../domain/stopwatch';
 import { GUTTER } from '../../../theme/tokens';
+import { getEventData } from '../../events/eventsSlice';
 import { EntrantSheet } from '../entrant/EntrantSheet';
 import { CellEntrySheet } from '../entry/CellEntrySheet';
 import { FinishReviewSheet } from '../finish/FinishReviewSheet';
+import { selectEntryDirection } from '../grid/gridSelectors';
 import { GridView } from '../grid/GridView';
 import { PositionEditor } from '../positions/PositionEditor';
 import { StopwatchView } from '../stopwatch/StopwatchView';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { RoundActions } from './RoundActions';
 
 const POSITIONS_OPTION = { value: 'positions', label: 'Positions', icon: 'podium' };
@@ -26,9 +32,14 @@ const SCORE_VIEW_OPTIONS = [
 
 /** Live Control's three views, and the sheets that any of them can open. */
 export function LiveViews({ event, onFinished }) {
-  const [view, setView] = useState('grid');
+  const store = useStore();
+  const [view, setView] = useState(() =>
+    countRunningLaps(getEventData(store.getState(), event.id)) > 0 ? 'stopwatch' : 'grid',
+  );
   // null, { type: 'entrant', entrantId }, { type: 'cell', cell, returnSheet } or { type: 'review' }.
   const [sheet, setSheet] = useState(null);
+  // "Next round" lies beneath "Save and next", so it is guarded each time the grid's sheet closes.
+  const [entryCloseCount, setEntryCloseCount] = useState(0);
 
   const closeSheet = () => setSheet(null);
   const openEntrant = useCallback(entrantId => setSheet({ type: 'entrant', entrantId }), []);
@@ -52,7 +63,12 @@ export function LiveViews({ event, onFinished }) {
       />
       {view === 'grid' && (
         <DeferredContent>
-          <GridView key={event.currentRound} event={event} onEntrantPress={openEntrant} />
+          <GridView
+            key={event.currentRound}
+            event={event}
+            onEntrantPress={openEntrant}
+            onEntryClose={() => setEntryCloseCount(count => count + 1)}
+          />
         </DeferredContent>
       )}
       {view === 'positions' && (
@@ -63,7 +79,10 @@ export function LiveViews({ event, onFinished }) {
       {view === 'stopwatch' ? (
         <StopwatchView eventId={event.id} idleActions={roundActions} onEntrantPress={openEntrant} />
       ) : (
-        <ActionBar>{roundActions}</ActionBar>
+        <ActionBar>
+          {roundActions}
+          {entryCloseCount > 0 && <DoubleTapGuard key={entryCloseCount} />}
+        </ActionBar>
       )}
 
       {sheet?.type === 'entrant' && (
@@ -78,6 +97,9 @@ export function LiveViews({ event, onFinished }) {
         <CellEntrySheet
           event={event}
           cell={sheet.cell}
+          selectNextCell={(state, cell) =>
+            findNextMissingCell(getEventData(state, event.id), cell, selectEntryDirection(state))
+          }
           onClose={() => setSheet(sheet.returnSheet)}
         />
       )}

@@ -1,14 +1,9 @@
 import { AppText } from '../../../components/AppText';
-import { hasRankingValue, isRanked } from '../../../domain/standings';
+import { getProvisionalMedal } from '../../../domain/ordering';
 
-const PODIUM_SIZE = 3;
-
-/** "P3", in the accent colour while a recorded value holds a medal position. */
+/** "P3", in the accent colour while the position would earn a medal. */
 export function PositionLabel({ standing, rankingMethod, style }) {
-  const isOnPodium =
-    standing.position <= PODIUM_SIZE &&
-    isRanked(standing) &&
-    hasRankingValue(standing, rankingMethod);
+  const isOnPodium = getProvisionalMedal(standing, rankingMethod) !== null;
   return (
     <AppText weight="bold" color={isOnPodium ? 'accentText' : 'textMuted'} isTabular style={style}>
       P{standing.position}

@@ -7,6 +7,7 @@ import { Sheet, SheetScrollView } from '../../../components/overlay/Sheet';
 import { formatPenalty } from '../../../domain/lapTime';
 import { FINISH_STATUSES } from '../../../domain/standingLabels';
 import { useRemoveEntrant } from '../../roster/useRemoveEntrant';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { EntrantHeading } from '../components/EntrantHeading';
 import { setFinishStatus } from '../entrantThunks';
 import { useStanding } from '../useStanding';
@@ -111,6 +112,7 @@ export function EntrantSheet({ event, entrantId, onCellPress, onClose }) {
         onRemovePress={handleRemovePress}
         onClose={onClose}
       />
+      <DoubleTapGuard />
     </Sheet>
   );
 }

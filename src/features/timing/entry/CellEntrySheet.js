@@ -1,14 +1,16 @@
 import { useRef } from 'react';
+import { useStore } from 'react-redux';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { usesLaps } from '../../../domain/event';
 import { ScoreEntryForm } from './ScoreEntryForm';
 import { TimeEntryForm } from './TimeEntryForm';
 
 /**
- * Enters times or scores from `cell` onward, among the entrants that match `query`.
+ * Enters times or scores from `cell` onward, advancing to `selectNextCell(state, cell)`.
  * `onClose` receives the cell that the sheet ended on.
  */
-export function CellEntrySheet({ event, cell, query = '', onClose }) {
+export function CellEntrySheet({ event, cell, selectNextCell, onClose }) {
+  const store = useStore();
   const lastCellRef = useRef(cell);
   const handleClose = () => onClose(lastCellRef.current);
 
@@ -25,7 +27,7 @@ export function CellEntrySheet({ event, cell, query = '', onClose }) {
       <EntryForm
         event={event}
         initialCell={cell}
-        query={query}
+        findNextCell={currentCell => selectNextCell(store.getState(), currentCell)}
         onCellChange={handleCellChange}
         onClose={handleClose}
       />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildLapTimes, SCORE_EVENT_DETAILS } from '../../../../test/builders';
 import { renderLiveControl } from '../../../../test/renderLiveControl';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
@@ -8,6 +8,11 @@ const ONE_LAP = { timing: { Ana: { lapTimes: buildLapTimes([67_500]) } } };
 
 function getDisplay() {
   return screen.getByTestId('fixed-size-entry-display');
+}
+
+// The modal sheet hides the toast from accessibility queries.
+async function pressToastUndo() {
+  await userEvent.press(screen.getByText('Undo', { includeHiddenElements: true }));
 }
 
 test('the system keyboard stays closed until the keyboard key is pressed', async () => {
@@ -58,10 +63,48 @@ test('a failed write returns to the cell with the typed time', async () => {
   await pressButtons(FIRST_CELL, '9');
   services.database.injectFailure(1);
 
-  await pressButtons('Save and next');
+  await pressButtons('Save and next', 'Keep editing');
 
   expect(screen.getByRole('heading', { name: 'Ana' })).toBeOnTheScreen();
   expect(getDisplay()).toHaveTextContent('00:00.009');
+});
+
+test('Save again after a failed write saves the time in its own cell', async () => {
+  silenceErrorLog();
+  const { pressButtons, services } = await renderLiveControl();
+  await pressButtons(FIRST_CELL, '9');
+  services.database.injectFailure(1);
+
+  await pressButtons('Save and next', 'Save again');
+
+  expect(screen.getByText('Saved 00:00.009 · Ana is P1')).toBeOnTheScreen();
+});
+
+test('Undo in the toast returns to the cell that it emptied', async () => {
+  const { pressButtons } = await renderLiveControl();
+  await pressButtons(FIRST_CELL, '9', 'Save and next');
+
+  await pressToastUndo();
+
+  expect(screen.getByRole('heading', { name: 'Ana' })).toBeOnTheScreen();
+});
+
+test('Undo in the toast keeps a time being typed for the next cell', async () => {
+  const { pressButtons } = await renderLiveControl();
+  await pressButtons(FIRST_CELL, '9', 'Save and next', '8');
+
+  await pressToastUndo();
+
+  expect(getDisplay()).toHaveTextContent('00:00.008');
+});
+
+test('a filled cell of over an hour also shows its time with hours', async () => {
+  const timing = { Ana: { lapTimes: buildLapTimes([3_723_004]) } };
+  const { pressButtons } = await renderLiveControl({ timing });
+
+  await pressButtons(FIRST_CELL);
+
+  expect(screen.getByText('Type to replace 1:02:03.004')).toBeOnTheScreen();
 });
 
 test('dismissing the sheet with a typed time asks first', async () => {

@@ -10,15 +10,14 @@ const DIRECTIONS = {
 };
 
 /** Switches "Save and next" between going down the entrants and along the laps. */
-export const DirectionChip = memo(function DirectionChip() {
+export const DirectionChip = memo(function DirectionChip({ onChange }) {
   const dispatch = useDispatch();
   const { label, icon, opposite } = DIRECTIONS[useSelector(selectEntryDirection)];
-  return (
-    <ChoiceChip
-      role="button"
-      label={label}
-      icon={icon}
-      onPress={() => dispatch(saveSettings({ fields: { entryDirection: opposite } }))}
-    />
-  );
+
+  function handlePress() {
+    dispatch(saveSettings({ fields: { entryDirection: opposite } }));
+    onChange();
+  }
+
+  return <ChoiceChip role="button" label={label} icon={icon} onPress={handlePress} />;
 });

@@ -1,28 +1,33 @@
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Row';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme/tokens';
+import { Key } from './Key';
 
-/** The buttons of an entry sheet. With nothing typed, they leave the cell as it is. */
-export function EntryActions({ entry, isFilled }) {
-  const isUnchanged = isFilled && !entry.hasInput;
+function getSecondaryAction(entry) {
+  if (entry.hasInput) {
+    return { label: 'Save', onPress: entry.saveAndClose };
+  }
+  return entry.isFilled
+    ? { label: 'Done', onPress: entry.closeSheet }
+    : { label: 'Skip', onPress: entry.skipCell };
+}
+
+/** The bottom keys of an entry sheet. With nothing typed, they leave the cell as it is. */
+export function EntryActions({ entry }) {
   return (
-    <Row gap={10}>
-      {entry.hasInput && (
-        <Button label="Save" variant="secondary" flex={1} onPress={entry.saveAndClose} />
-      )}
-      {!entry.hasInput && (
-        <Button
-          label={isFilled ? 'Done' : 'Skip'}
-          variant="secondary"
-          flex={1}
-          onPress={isFilled ? entry.closeSheet : entry.skipCell}
-        />
-      )}
-      <Button
-        label={isUnchanged ? 'Next' : 'Save and next'}
+    <View onFocus={entry.focusInput} style={styles.row}>
+      <Key {...getSecondaryAction(entry)} textVariant="subtitle" />
+      <Key
+        label={entry.isFilled && !entry.hasInput ? 'Next' : 'Save and next'}
         trailingIcon="arrow-right"
-        flex={2.3}
-        onPress={isUnchanged ? entry.skipCell : entry.saveAndAdvance}
+        textVariant="subtitle"
+        isPrimary
+        flex={2.07}
+        onPress={entry.saveAndAdvance}
       />
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { height: 54, flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Input } from '../../../components/form/Input';
@@ -12,16 +12,15 @@ import { spacing } from '../../../theme/tokens';
 export function EntryField({
   label,
   entry,
+  inputRef,
   displayText,
   paddingLength = 0,
   usesSystemKeyboard = false,
-  onChangeText,
   children,
 }) {
-  const inputRef = useRef(null);
   useEffect(() => {
     inputRef.current.focus();
-  }, [entry.cell, usesSystemKeyboard]);
+  }, [inputRef, usesSystemKeyboard]);
 
   return (
     <View>
@@ -46,7 +45,7 @@ export function EntryField({
           ref={inputRef}
           aria-label={label}
           value={entry.input.text}
-          onChangeText={onChangeText}
+          onChangeText={text => entry.editText(() => text)}
           onSubmitEditing={entry.saveAndAdvance}
           showSoftInputOnFocus={usesSystemKeyboard}
           keyboardType="numbers-and-punctuation"

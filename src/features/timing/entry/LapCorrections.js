@@ -1,17 +1,26 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
-import { useExclusiveHandler } from '../../../components/useExclusiveHandler';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { radii, spacing, TOUCH_TARGET } from '../../../theme/tokens';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { clearLapTime, mergeLapTimes, setLapValidity, splitLapTime } from '../lapThunks';
 
 /** The corrections of a filled cell. The sheet stays open and shows their effect. */
-export function LapCorrections({ eventId, cell, isInvalid }) {
+export function LapCorrections({ eventId, cell, isInvalid, onCorrect }) {
   const styles = useStyles();
-  const dispatchCorrection = useExclusiveHandler(useDispatch());
+  const dispatch = useDispatch();
+  const [pressCount, setPressCount] = useState(0);
+
+  function dispatchCorrection(thunk) {
+    setPressCount(pressCount + 1);
+    dispatch(thunk);
+    onCorrect();
+  }
+
   const payload = { eventId, ...cell };
   const corrections = [
     { label: 'Clear', icon: 'eraser', thunk: clearLapTime(payload) },
@@ -33,6 +42,7 @@ export function LapCorrections({ eventId, cell, isInvalid }) {
           </AppText>
         </Touchable>
       ))}
+      {pressCount > 0 && <DoubleTapGuard key={pressCount} />}
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { findLapTime } from '../../../domain/lapEdits';
-import { formatDelta, formatDuration } from '../../../domain/lapTime';
+import { formatDelta, formatDuration, MS_PER_HOUR } from '../../../domain/lapTime';
 
 const TYPING_PAUSE_MS = 350;
 
@@ -28,8 +28,13 @@ function PaceChip({ ms, bestLapMs, fastestLapMs }) {
 
 function describeContext(lapTimes, cell, hasInput) {
   const savedLapTime = findLapTime(lapTimes, cell);
+  if (savedLapTime && hasInput) {
+    return `Replaces ${formatDuration(savedLapTime.ms)}`;
+  }
   if (savedLapTime) {
-    return hasInput ? `Replaces ${formatDuration(savedLapTime.ms)}` : 'Type to replace this time';
+    // The display counts up to 99 minutes, whereas the grid shows hours.
+    const hasHours = savedLapTime.ms >= MS_PER_HOUR;
+    return `Type to replace ${hasHours ? formatDuration(savedLapTime.ms) : 'this time'}`;
   }
   const previousLapTime = findLapTime(lapTimes, { round: cell.round, lap: cell.lap - 1 });
   return previousLapTime

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../../../components/AppText';
@@ -6,7 +7,6 @@ import { findScore, parseScoreInput } from '../../../domain/scores';
 import { formatScore } from '../../../domain/standingLabels';
 import { EntrantHeading } from '../components/EntrantHeading';
 import { saveScore } from '../scoreThunks';
-import { useStanding } from '../useStanding';
 import { EntryActions } from './EntryActions';
 import { EntryField } from './EntryField';
 import { Keypad } from './Keypad';
@@ -14,28 +14,29 @@ import { useCellEntry } from './useCellEntry';
 
 const EMPTY_SCORE_INPUT = { text: '' };
 
+function toggleSign(text) {
+  return text.startsWith('-') ? text.slice(1) : `-${text}`;
+}
+
 export function ScoreEntryForm({ event, ...entryOptions }) {
   const eventId = event.id;
   const dispatch = useDispatch();
+  const inputRef = useRef(null);
   const saveValue = (cell, score) => dispatch(saveScore({ eventId, ...cell, score }));
 
   const entry = useCellEntry({
     ...entryOptions,
     eventId,
+    inputRef,
     emptyInput: EMPTY_SCORE_INPUT,
+    changeInput: (input, text) => ({ text }),
     parseInput: parseScoreInput,
     saveValue,
   });
-  const editText = edit => entry.updateInput(input => ({ text: edit(input.text) }));
-  const handleDigitPress = useLatestCallback(digit => editText(text => text + digit));
-  const handleBackspacePress = useLatestCallback(() => editText(text => text.slice(0, -1)));
-  const handleSignPress = useLatestCallback(() =>
-    editText(text => (text.startsWith('-') ? text.slice(1) : `-${text}`)),
-  );
+  const { standing, isFilled } = entry;
+  const handleSignPress = useLatestCallback(() => entry.editText(toggleSign));
 
-  const standing = useStanding(eventId, entry.cell.entrantId);
   const savedScore = findScore(standing.scores, entry.cell.round);
-  const isFilled = savedScore !== null;
   return (
     <>
       <EntrantHeading
@@ -55,9 +56,9 @@ export function ScoreEntryForm({ event, ...entryOptions }) {
       <EntryField
         label="Score"
         entry={entry}
+        inputRef={inputRef}
         displayText={formatScore(entry.hasInput ? entry.input.text : (savedScore ?? 0))}
         paddingLength={entry.hasInput || isFilled ? 0 : 1}
-        onChangeText={text => editText(() => text)}
       >
         <AppText variant="caption" color="textMuted">
           {standing.totalScore === null
@@ -69,10 +70,10 @@ export function ScoreEntryForm({ event, ...entryOptions }) {
         extraKeyLabel="Change sign"
         extraKeyIcon="plus-minus-variant"
         onExtraKeyPress={handleSignPress}
-        onDigitPress={handleDigitPress}
-        onBackspacePress={handleBackspacePress}
+        onEdit={entry.editText}
+        onFocus={entry.focusInput}
       />
-      <EntryActions entry={entry} isFilled={isFilled} />
+      <EntryActions entry={entry} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
-import useLatestCallback from 'use-latest-callback';
+import { useCallback, useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { findLapTime } from '../../../domain/lapEdits';
 import { formatLapTime } from '../../../domain/lapTime';
@@ -17,7 +16,6 @@ import { EntrantHeading } from '../components/EntrantHeading';
 import { selectEntrants } from '../entrantsSlice';
 import { saveLapTime } from '../lapThunks';
 import { selectFastestLapMs } from '../standingsSelectors';
-import { useStanding } from '../useStanding';
 import { DirectionChip } from './DirectionChip';
 import { EntryActions } from './EntryActions';
 import { EntryField } from './EntryField';
@@ -31,44 +29,34 @@ const selectReferenceMedianMs = createSelector(
   getReferenceMedianMs,
 );
 
-function selectOutlierKind(state, eventId, cell, ms) {
-  return ms === undefined
-    ? null
-    : getOutlierKind(ms, selectReferenceMedianMs(state, eventId, cell));
-}
-
 export function TimeEntryForm({ event, ...entryOptions }) {
   const eventId = event.id;
   const dispatch = useDispatch();
-  const store = useStore();
+  const inputRef = useRef(null);
   const [usesSystemKeyboard, setUsesSystemKeyboard] = useState(false);
-
-  function saveValue(cell, ms) {
-    const outlierKind = selectOutlierKind(store.getState(), eventId, cell, ms);
-    return dispatch(saveLapTime({ eventId, ...cell, ms, outlierKind }));
-  }
+  const handleKeyboardPress = useCallback(() => setUsesSystemKeyboard(true), []);
 
   const entry = useCellEntry({
     ...entryOptions,
     eventId,
+    inputRef,
     emptyInput: EMPTY_TIME_INPUT,
+    changeInput: changeTimeInput,
     parseInput: parseTimeInput,
-    saveValue,
+    saveValue: (cell, ms) => dispatch(saveLapTime({ eventId, ...cell, ms })),
   });
-  const editText = edit => entry.updateInput(input => changeTimeInput(input, edit(input.text)));
-  const handleDigitPress = useLatestCallback(digit => editText(text => text + digit));
-  const handleBackspacePress = useLatestCallback(() => editText(text => text.slice(0, -1)));
-  const handleKeyboardPress = useLatestCallback(() => setUsesSystemKeyboard(true));
+  const { standing } = entry;
 
   const typedMs = parseTimeInput(entry.input).value;
-  const standing = useStanding(eventId, entry.cell.entrantId);
   const fastestLapMs = useSelector(state => selectFastestLapMs(state, eventId));
   const typedOutlierKind = useSelector(state =>
-    selectOutlierKind(state, eventId, entry.cell, typedMs),
+    typedMs === undefined
+      ? null
+      : getOutlierKind(typedMs, selectReferenceMedianMs(state, eventId, entry.cell)),
   );
 
   const savedLapTime = findLapTime(standing.lapTimes, entry.cell);
-  const showsSavedTime = savedLapTime !== undefined && !entry.hasInput;
+  const showsSavedTime = entry.isFilled && !entry.hasInput;
   return (
     <>
       <EntrantHeading
@@ -76,15 +64,15 @@ export function TimeEntryForm({ event, ...entryOptions }) {
         isTeam={event.entrantType === 'team'}
         subtitle={`Round ${entry.cell.round} · Lap ${entry.cell.lap} of ${event.laps}`}
       >
-        <DirectionChip />
+        <DirectionChip onChange={entry.focusInput} />
       </EntrantHeading>
       <EntryField
         label="Lap time"
         entry={entry}
+        inputRef={inputRef}
         displayText={showsSavedTime ? formatLapTime(savedLapTime.ms) : formatTimeInput(entry.input)}
         paddingLength={showsSavedTime ? 0 : getPaddingLength(entry.input)}
         usesSystemKeyboard={usesSystemKeyboard}
-        onChangeText={text => editText(() => text)}
       >
         <LapFeedback
           standing={standing}
@@ -110,18 +98,19 @@ export function TimeEntryForm({ event, ...entryOptions }) {
               eventId={eventId}
               cell={entry.cell}
               isInvalid={savedLapTime.isInvalid}
+              onCorrect={entry.focusInput}
             />
           )}
           <Keypad
             extraKeyLabel="Use the keyboard"
             extraKeyIcon="keyboard-outline"
             onExtraKeyPress={handleKeyboardPress}
-            onDigitPress={handleDigitPress}
-            onBackspacePress={handleBackspacePress}
+            onEdit={entry.editText}
+            onFocus={entry.focusInput}
           />
         </>
       )}
-      <EntryActions entry={entry} isFilled={savedLapTime !== undefined} />
+      <EntryActions entry={entry} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import { createFinishReview } from '../../../domain/finishReview';
 import { selectEvent } from '../../events/eventsSlice';
 import { finishEvent } from '../../events/eventStatusThunks';
 import { PointsSchemeSheet } from '../../settings/components/PointsSchemeSheet';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { selectEntrants } from '../entrantsSlice';
 import { selectStandings } from '../standingsSelectors';
 import { useConfirmClockStop } from '../stopwatch/useConfirmClockStop';
@@ -91,6 +92,7 @@ export function FinishReviewSheet({ eventId, onClose, onOpenCell, onOpenPosition
           onPress={onClose}
         />
         <Button label="Finish" isDisabled={review.isBlocked} flex={1} onPress={handleFinishPress} />
+        <DoubleTapGuard />
       </Row>
     </Sheet>
   );

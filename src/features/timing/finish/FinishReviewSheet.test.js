@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildEventCollections,
-  buildLapTimes,
-  EVENT_ID,
-  TEST_NOW,
-} from '../../../../test/builders';
-import { renderApp } from '../../../../test/renderApp';
+import { buildLapTimes, TEST_NOW } from '../../../../test/builders';
+import { renderLiveControl } from '../../../../test/renderLiveControl';
 
 const ANA_LAPS = { lapTimes: buildLapTimes([60_000, 60_000, 60_000]) };
 const BEN_LAPS = { lapTimes: buildLapTimes([61_000, 61_000]) };
@@ -13,11 +8,8 @@ const BEN_LAPS = { lapTimes: buildLapTimes([61_000, 61_000]) };
 const getButton = name => screen.getByRole('button', { name });
 
 async function renderReview(options) {
-  const app = await renderApp({
-    collections: buildEventCollections({ status: 'live', players: ['Ana', 'Ben'], ...options }),
-    route: { name: 'LiveControl', params: { eventId: EVENT_ID } },
-  });
-  await app.user.press(await screen.findByRole('button', { name: 'Finish event' }));
+  const app = await renderLiveControl({ players: ['Ana', 'Ben'], ...options });
+  await app.pressButtons('Laps', 'Finish event');
   return app;
 }
 
@@ -46,6 +38,16 @@ describe('FinishReviewSheet', () => {
     await user.press(getButton(/1 time is missing/));
     expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
     expect(screen.getByText(/Lap 3 of 3/)).toBeOnTheScreen();
+  });
+
+  test('returns after the only missing time of a bestLap event is saved', async () => {
+    const { pressButtons } = await renderReview({
+      rankingMethod: 'bestLap',
+      rounds: 2,
+      timing: { Ana: { lapTimes: buildLapTimes([60_000], [60_000]) }, Ben: BEN_LAPS },
+    });
+    await pressButtons(/1 time is missing/, ...'59000', 'Save and next');
+    expect(screen.getByText('No ties and nothing missing')).toBeOnTheScreen();
   });
 
   test('lists three outliers until more are requested', async () => {

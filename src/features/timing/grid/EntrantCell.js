@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorBar } from '../../../components/ColorBar';
 import { Fill } from '../../../components/Fill';
+import { Row } from '../../../components/Row';
 import { formatPenalty } from '../../../domain/lapTime';
 import {
   FINISH_STATUSES,
@@ -11,6 +12,7 @@ import {
 } from '../../../domain/standingLabels';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { spacing } from '../../../theme/tokens';
+import { EntrantName } from '../components/EntrantName';
 import { PositionLabel } from '../components/PositionLabel';
 import { useStanding } from '../useStanding';
 import { ENTRANT_COLUMN_WIDTH, ROW_HEIGHT } from './gridMetrics';
@@ -38,21 +40,28 @@ export const EntrantCell = memo(function EntrantCell({
       <PositionLabel standing={standing} rankingMethod={rankingMethod} style={styles.position} />
       <ColorBar color={standing.color} />
       <Fill>
-        <AppText weight="semiBold" numberOfLines={1}>
-          {standing.name}
-          {standing.gamerTag !== '' && (
-            <AppText variant="caption" color="textMuted">{` ${standing.gamerTag}`}</AppText>
-          )}
-        </AppText>
-        <AppText variant="caption" color="textMuted" isTabular numberOfLines={1}>
+        <EntrantName entrant={standing} variant="body" weight="semiBold" />
+        <Row gap={spacing.xs}>
           {statusCode && (
-            <AppText variant="caption" weight="bold" color="error">{`${statusCode} `}</AppText>
+            <AppText variant="caption" weight="bold" color="error">
+              {statusCode}
+            </AppText>
           )}
-          {valueText}
+          <AppText
+            variant="caption"
+            color="textMuted"
+            isTabular
+            numberOfLines={1}
+            style={styles.value}
+          >
+            {valueText}
+          </AppText>
           {penaltyText && (
-            <AppText variant="caption" weight="bold" color="warning">{` ${penaltyText}`}</AppText>
+            <AppText variant="caption" weight="bold" color="warning" numberOfLines={1}>
+              {penaltyText}
+            </AppText>
           )}
-        </AppText>
+        </Row>
       </Fill>
     </>
   );
@@ -85,5 +94,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
   },
   pressed: { backgroundColor: colors.surfaceRaised },
+  value: { flexShrink: 1 },
   position: { minWidth: 26, fontSize: 13 },
 }));

@@ -1,16 +1,20 @@
 import { useCallback, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { Fill } from '../../../components/Fill';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { usesLaps } from '../../../domain/event';
-import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
 import { CellEntrySheet } from '../entry/CellEntrySheet';
 import { GridFooter } from './GridFooter';
-import { selectMatchingEntrantIds, selectSuggestedCell } from './gridSelectors';
+import {
+  selectMatchingEntrantIds,
+  selectNextEmptyCell,
+  selectSuggestedCell,
+} from './gridSelectors';
 import { GridToolbar } from './GridToolbar';
 import { ValueGrid } from './ValueGrid';
 
 /** Live Control's editable grid, which opens on the current round. */
-export function GridView({ event, onEntrantPress }) {
+export function GridView({ event, onEntrantPress, onEntryClose }) {
   const store = useStore();
   const [round, setRound] = useState(event.currentRound);
   const [query, setQuery] = useState('');
@@ -32,6 +36,7 @@ export function GridView({ event, onEntrantPress }) {
   function handleSheetClose(lastCell) {
     setOpenCell(null);
     setRevealedCell(lastCell);
+    onEntryClose();
   }
 
   return (
@@ -44,7 +49,7 @@ export function GridView({ event, onEntrantPress }) {
         onQueryChange={setQuery}
       />
       {entrantIds.length === 0 ? (
-        <NoMatchingEntrants onClearSearch={() => setQuery('')} />
+        <NoMatchState query={query} onClear={() => setQuery('')} />
       ) : (
         <>
           <ValueGrid
@@ -60,7 +65,12 @@ export function GridView({ event, onEntrantPress }) {
         </>
       )}
       {openCell && (
-        <CellEntrySheet event={event} cell={openCell} query={query} onClose={handleSheetClose} />
+        <CellEntrySheet
+          event={event}
+          cell={openCell}
+          selectNextCell={(state, cell) => selectNextEmptyCell(state, event.id, query, cell)}
+          onClose={handleSheetClose}
+        />
       )}
     </Fill>
   );

@@ -6,14 +6,10 @@ import { Icon } from '../../../components/Icon';
 import { NO_VALUE } from '../../../domain/standingLabels';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { TOUCH_TARGET } from '../../../theme/tokens';
+import { HIGHLIGHT_COLORS } from '../components/highlightColors';
 import { COLUMN_WIDTH } from './gridMetrics';
 
 const CELL_GAP = 6;
-const HIGHLIGHT_COLORS = {
-  fastestLap: 'fastestLap',
-  personalBest: 'success',
-  invalid: 'textMuted',
-};
 // Longer than mm:ss.SSS: a lap of an hour or more.
 const MAX_REGULAR_TEXT_LENGTH = 9;
 

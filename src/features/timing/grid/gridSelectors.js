@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 import {
   countRecordedCells,
   findFirstEmptyCell,
+  findNextEmptyCell,
   summarizeMissingCells,
 } from '../../../domain/cells';
 import { filterEntrants } from '../../../domain/entrantSearch';
@@ -14,7 +15,7 @@ import { selectEntrants } from '../entrantsSlice';
 export const selectEntryDirection = state => selectSettings(state).entryDirection;
 
 /** Takes (state, eventId, query), and returns event data with only the matching entrants. */
-export const selectMatchingEventData = createSelector(
+const selectMatchingEventData = createSelector(
   [selectEvent, selectEntrants, (state, eventId, query) => query],
   (event, entrants, query) => ({ event, entrants: filterEntrants(entrants, query) }),
 );
@@ -34,6 +35,11 @@ export const selectSuggestedCell = createSelector(
   [selectMatchingEventData, (state, eventId, query, round) => round, selectEntryDirection],
   findFirstEmptyCell,
 );
+
+export function selectNextEmptyCell(state, eventId, query, cell) {
+  const eventData = selectMatchingEventData(state, eventId, query);
+  return findNextEmptyCell(eventData, cell, selectEntryDirection(state));
+}
 
 /** Takes (state, eventId, round). */
 export const selectRoundProgressText = createSelector(

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Fill } from '../../../components/Fill';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { filterEntrants } from '../../../domain/entrantSearch';
 import { countRanked, findRecordedTies, UNRANKED_LAST_MESSAGE } from '../../../domain/ordering';
 import { hasManualOrder, isRanked } from '../../../domain/standings';
 import { toastShown } from '../../../store/toastSlice';
 import { selectEvent } from '../../events/eventsSlice';
-import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
 import { selectStandings } from '../standingsSelectors';
 import { MoveSheet } from './MoveSheet';
 import { POSITION_ROW_HEIGHT, PositionRow } from './PositionRow';
@@ -21,15 +21,16 @@ export function PositionEditor({ eventId, onEntrantPress }) {
   const event = useSelector(state => selectEvent(state, eventId));
   const standings = useSelector(state => selectStandings(state, eventId));
   const [query, setQuery] = useState('');
-  const [movingStanding, setMovingStanding] = useState(null);
+  const [movingId, setMovingId] = useState(null);
 
   const entrantIds = filterEntrants(standings, query).map(standing => standing.id);
   const isFiltered = entrantIds.length < standings.length;
   const ties = findRecordedTies(standings, event.rankingMethod);
   const lastPosition = countRanked(standings);
+  const movingStanding = standings.find(standing => standing.id === movingId);
 
   const handleRowPress = useCallback(
-    standing => (isRanked(standing) ? setMovingStanding(standing) : onEntrantPress(standing.id)),
+    standing => (isRanked(standing) ? setMovingId(standing.id) : onEntrantPress(standing.id)),
     [onEntrantPress],
   );
 
@@ -66,7 +67,7 @@ export function PositionEditor({ eventId, onEntrantPress }) {
       />
       {ties.length > 0 && <TieBanner eventId={eventId} ties={ties} />}
       {entrantIds.length === 0 ? (
-        <NoMatchingEntrants onClearSearch={() => setQuery('')} />
+        <NoMatchState query={query} onClear={() => setQuery('')} />
       ) : (
         <ReorderableList
           ids={entrantIds}
@@ -81,7 +82,7 @@ export function PositionEditor({ eventId, onEntrantPress }) {
           standing={movingStanding}
           lastPosition={lastPosition}
           onEntrantPress={onEntrantPress}
-          onClose={() => setMovingStanding(null)}
+          onClose={() => setMovingId(null)}
         />
       )}
     </Fill>

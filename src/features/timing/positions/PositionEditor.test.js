@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import {
-  buildEventCollections,
-  buildLapTimes,
-  buildScores,
-  EVENT_ID,
-  SCORE_EVENT_DETAILS,
-} from '../../../../test/builders';
-import { renderApp } from '../../../../test/renderApp';
+import { buildLapTimes, buildScores, SCORE_EVENT_DETAILS } from '../../../../test/builders';
+import { renderLiveControl } from '../../../../test/renderLiveControl';
 
 const STEADY_LAPS = { lapTimes: buildLapTimes([60_000, 60_000]) };
 const UNEVEN_LAPS = { lapTimes: buildLapTimes([59_000, 65_000]) };
@@ -15,11 +9,8 @@ const UNEVEN_LAPS = { lapTimes: buildLapTimes([59_000, 65_000]) };
 const getButton = name => screen.getByRole('button', { name });
 
 async function renderEditor(options) {
-  const app = await renderApp({
-    collections: buildEventCollections({ status: 'live', players: ['Ana', 'Ben'], ...options }),
-    route: { name: 'LiveControl', params: { eventId: EVENT_ID } },
-  });
-  await app.user.press(await screen.findByRole('button', { name: 'Positions' }));
+  const app = await renderLiveControl({ players: ['Ana', 'Ben'], ...options });
+  await app.pressButtons('Positions');
   return app;
 }
 

@@ -1,12 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
 import { toastShown } from '../../../store/toastSlice';
-import { GUTTER } from '../../../theme/tokens';
-import { EntrantSearch } from '../components/EntrantSearch';
+import { SearchToolbar } from '../components/SearchToolbar';
 import { useIsLargeField } from '../useIsLargeField';
 import { OrderSummary } from './OrderSummary';
 import { formatRankingMethod } from './positionLabels';
@@ -15,7 +10,6 @@ import { autoOrderEntrants } from './positionThunks';
 export function PositionToolbar({ event, isManual, query, onQueryChange }) {
   const dispatch = useDispatch();
   const isLargeField = useIsLargeField(event.id);
-  const [isSearching, setIsSearching] = useState(false);
 
   function handleAutoOrderPress() {
     const message = `Already ordered by ${formatRankingMethod(event.rankingMethod)}`;
@@ -23,37 +17,15 @@ export function PositionToolbar({ event, isManual, query, onQueryChange }) {
   }
 
   return (
-    <Row gap={6} style={styles.toolbar}>
-      {isSearching ? (
-        <EntrantSearch
-          query={query}
-          onQueryChange={onQueryChange}
-          onClose={() => setIsSearching(false)}
-        />
-      ) : (
-        <>
-          <OrderSummary event={event} isManual={isManual} />
-          <Button
-            label="Auto-order"
-            icon="sort-clock-ascending-outline"
-            variant="secondary"
-            isCompact
-            onPress={handleAutoOrderPress}
-          />
-          {isLargeField && (
-            <IconButton
-              variant="round"
-              icon="magnify"
-              label="Search"
-              onPress={() => setIsSearching(true)}
-            />
-          )}
-        </>
-      )}
-    </Row>
+    <SearchToolbar query={query} onQueryChange={onQueryChange} isSearchable={isLargeField}>
+      <OrderSummary event={event} isManual={isManual} />
+      <Button
+        label="Auto-order"
+        icon="sort-clock-ascending-outline"
+        variant="secondary"
+        isCompact
+        onPress={handleAutoOrderPress}
+      />
+    </SearchToolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { minHeight: 56, paddingHorizontal: GUTTER, paddingBottom: 10 },
-});

@@ -1,3 +1,4 @@
+import uniqueId from 'lodash/uniqueId';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -10,11 +11,6 @@ import { waitForPaint } from '../../../utils/waitForPaint';
 const SPRING_CONFIG = { stiffness: 900, damping: 28, mass: 0.25, overshootClamping: true };
 // Limiting the pan gesture to the handles' column leaves every other touch to the scroll view.
 const DRAG_AREA = { right: 0, width: GUTTER + TOUCH_TARGET };
-
-// The index remounts each moved row, which would otherwise keep its drag offset for one frame.
-function getRowKey(id, index) {
-  return `${index}:${id}`;
-}
 
 /**
  * Starts the drag at touch-down, before the list's pan gesture can cancel the responder.
@@ -43,6 +39,8 @@ export function DragHandle({ onDragStart }) {
 export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
   const { haptics } = useServices();
   const [droppedIds, setDroppedIds] = useState(null);
+  // A row that a drop moved would keep its drag offset for one frame, so a new key remounts it.
+  const [rowKeysById, setRowKeysById] = useState({});
 
   const renderItem = useCallback(
     ({ item, isActive, drag }) => renderRow({ id: item, isDragging: isActive, onDragStart: drag }),
@@ -51,6 +49,9 @@ export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
 
   async function handleDragEnd({ data, from, to }) {
     if (from !== to) {
+      const movedIds = data.filter((id, index) => id !== ids[index]);
+      const newKeysById = Object.fromEntries(movedIds.map(id => [id, uniqueId()]));
+      setRowKeysById({ ...rowKeysById, ...newKeysById });
       setDroppedIds(data);
       // The library resets its row offsets only on a new layout, so even a refused drop is rendered.
       await Promise.all([onMove(data[to], to), waitForPaint()]);
@@ -61,7 +62,7 @@ export function ReorderableList({ ids, rowHeight, renderRow, onMove }) {
   return (
     <DraggableFlatList
       data={droppedIds ?? ids}
-      keyExtractor={getRowKey}
+      keyExtractor={id => rowKeysById[id] ?? id}
       renderItem={renderItem}
       getItemLayout={(data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       initialNumToRender={10}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildLapTimes, SCORE_EVENT_DETAILS } from '../../../../test/builders';
+import { buildLapTimes, SCORE_EVENT_DETAILS, TEST_NOW } from '../../../../test/builders';
 import { renderLiveControl } from '../../../../test/renderLiveControl';
 
 const TIMING = {
@@ -68,6 +68,14 @@ test('a score event has no lap grid or stopwatch', async () => {
 
   expect(screen.getByLabelText('Ana, round 1, empty')).toBeOnTheScreen();
   expect(screen.queryByText(/lap|stopwatch/i)).toBeNull();
+});
+
+test('an event with a running lap opens on the stopwatch', async () => {
+  await renderLiveControl({
+    timing: { Ana: { clockStartedAt: TEST_NOW, lapStartedAt: TEST_NOW } },
+  });
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
 test('the screen stays awake until Live Control is left', async () => {

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { useServices } from '../../../services/ServicesContext';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { startAllClocks } from './stopwatchThunks';
 import { useClockSummary } from './useClockSummary';
 import { useStopClock } from './useStopClock';
@@ -43,6 +44,7 @@ export function StopwatchActions({ eventId, idleActions }) {
         <Button label="Start all" icon="play" flex={1} onPress={() => startAll(clock.getNow())} />
       )}
       {runningCount === 0 && idleCount === 0 && idleActions}
+      {runningCount > 0 && <DoubleTapGuard />}
     </ActionBar>
   );
 }

@@ -3,11 +3,11 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Fill } from '../../../components/Fill';
+import { NoMatchState } from '../../../components/NoMatchState';
 import { useToastClearance } from '../../../components/overlay/ToastOffsetContext';
 import { VirtualList } from '../../../components/VirtualList';
 import { GUTTER } from '../../../theme/tokens';
 import { selectEvent } from '../../events/eventsSlice';
-import { NoMatchingEntrants } from '../components/NoMatchingEntrants';
 import { selectMatchingEntrantIds } from '../grid/gridSelectors';
 import { StopwatchActions } from './StopwatchActions';
 import { StopwatchHeader } from './StopwatchHeader';
@@ -39,7 +39,9 @@ export function StopwatchView({ eventId, idleActions, onEntrantPress }) {
       <StopwatchHeader event={event} query={query} onQueryChange={setQuery} />
       <Fill onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
         {entrantIds.length === 0 ? (
-          <NoMatchingEntrants onClearSearch={() => setQuery('')} />
+          <Fill>
+            <NoMatchState query={query} onClear={() => setQuery('')} />
+          </Fill>
         ) : (
           <VirtualList
             data={entrantIds}

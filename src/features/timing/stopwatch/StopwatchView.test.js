@@ -1,13 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import {
-  buildEventCollections,
-  buildLapTimes,
-  EVENT_ID,
-  TEST_NOW,
-  toEntrantId,
-} from '../../../../test/builders';
-import { renderApp } from '../../../../test/renderApp';
+import { buildLapTimes, TEST_NOW, toEntrantId } from '../../../../test/builders';
+import { renderLiveControl } from '../../../../test/renderLiveControl';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 
 const RUNNING = { clockStartedAt: TEST_NOW - 67_500, lapStartedAt: TEST_NOW - 67_500 };
@@ -16,11 +10,8 @@ const getButton = name => screen.getByRole('button', { name });
 const getTile = name => getButton(new RegExp(`^${name}, P\\d`));
 
 async function renderStopwatch(options) {
-  const app = await renderApp({
-    collections: buildEventCollections({ status: 'live', players: ['Ana', 'Ben'], ...options }),
-    route: { name: 'LiveControl', params: { eventId: EVENT_ID } },
-  });
-  await app.user.press(await screen.findByRole('button', { name: 'Stopwatch' }));
+  const app = await renderLiveControl({ players: ['Ana', 'Ben'], ...options });
+  await app.pressButtons('Stopwatch');
   return app;
 }
 

@@ -1,7 +1,7 @@
 import { stopClocks } from '../../../domain/entrant';
-import { formatDuration } from '../../../domain/lapTime';
 import { applyStopwatchTap, findLastLap, startIdleClocks } from '../../../domain/stopwatch';
 import { createTimingThunk } from '../createTimingThunk';
+import { describeSavedLap } from '../describeSavedLap';
 
 // The caller reads `instant` at the touch, because a thunk can wait behind other writes.
 
@@ -14,16 +14,11 @@ export const startAllClocks = createTimingThunk(startIdleClocks, () => ({
 /** Takes `{ eventId, entrantId, round, instant }`. */
 export const recordStopwatchTap = createTimingThunk(
   applyStopwatchTap,
-  ({ round, instant }, standing) => {
-    const { name, position } = standing;
-    if (standing.clockStartedAt === instant) {
-      return { message: `Clock started for ${name}`, undoDescription: `the start for ${name}` };
-    }
-    const { lap, ms } = findLastLap(standing, round);
-    return {
-      message: `Saved ${formatDuration(ms)} · ${name} is P${position}`,
-      undoDescription: `${formatDuration(ms)} for ${name}, lap ${lap}`,
-    };
+  ({ round, instant }, standing, entrants) => {
+    const { name, clockStartedAt } = standing;
+    return clockStartedAt === instant
+      ? { message: `Clock started for ${name}`, undoDescription: `the start for ${name}` }
+      : describeSavedLap(findLastLap(standing, round), standing, entrants);
   },
 );
 

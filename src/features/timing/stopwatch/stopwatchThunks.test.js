@@ -44,6 +44,16 @@ describe('recordStopwatchTap', () => {
     expect(selectToast(store.getState()).message).toBe('Saved 01:07.500 · Ben is P1');
   });
 
+  test('warns about a lap that spans a missed tap', async () => {
+    const { store } = await createStartedRace();
+    await tapEntrant(store, 'Ben', 67_500);
+    await tapEntrant(store, 'Ana', 135_000);
+    expect(selectToast(store.getState())).toMatchObject({
+      tone: 'warning',
+      detail: 'That lap is unusually slow',
+    });
+  });
+
   test('records one lap for a double tap whose first write is still pending', async () => {
     const { store } = await createStartedRace();
     await Promise.all([tapEntrant(store, 'Ana', 67_500), tapEntrant(store, 'Ana', 67_620)]);

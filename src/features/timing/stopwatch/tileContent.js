@@ -2,12 +2,8 @@ import { LAP_HIGHLIGHT_LABELS } from '../../../domain/lapHighlight';
 import { formatDuration } from '../../../domain/lapTime';
 import { FINISH_STATUSES } from '../../../domain/standingLabels';
 import { formatCount } from '../../../domain/text';
+import { HIGHLIGHT_COLORS } from '../components/highlightColors';
 
-const HIGHLIGHT_COLORS = {
-  fastestLap: 'fastestLap',
-  personalBest: 'success',
-  invalid: 'textMuted',
-};
 const STATE_LABELS = { idle: 'waiting to start', running: 'running', full: 'finished' };
 
 /** Returns `{ text, color }` of a tile's main line. `lastLap` is undefined before the first lap. */
