@@ -6,10 +6,9 @@ import {
   TEST_NOW,
 } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 import { SAVE_FAILURE_MESSAGE } from '../../../store/createWriteThunk';
-
-const getButton = name => screen.getByRole('button', { name });
 
 function renderNewEventEditor() {
   return renderApp({ route: { name: 'EventEditor' } });

@@ -2,11 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildEventCollections, buildLapTimes, mergeCollections } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../domain/lapTime';
 
 const PLAYERS = ['Mika', 'Zoë'];
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderSegment(segment, options) {
   const app = await renderApp({ tab: 'Events', ...options });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEventCollections, buildLapTimes, mergeCollections } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 
 const PAST_COLLECTIONS = buildEventCollections({
   id: 'past',
@@ -22,8 +23,6 @@ const LIVE_COLLECTIONS = buildEventCollections({
     Zoë: { lapTimes: buildLapTimes([67_000]) },
   },
 });
-
-const getButton = name => screen.getByRole('button', { name });
 
 test.each([
   ['2 Upcoming events', 'Events'],

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildEventCollections, EVENT_ID } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 
-const getButton = name => screen.getByRole('button', { name });
 const getNameField = () => screen.getByLabelText('Display name');
 
 function renderEditor(params, status) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildParticipant } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 
-const getButton = name => screen.getByRole('button', { name });
 const getSearchField = () => screen.getByLabelText('Search by name or gamer tag');
 
 function renderParticipants() {

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildEventCollections, EVENT_ID } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-
-const getButton = name => screen.getByRole('button', { name });
+import { getButton } from '../../../../test/screenQueries';
 
 async function renderTeamsTab(options) {
   const { user } = await renderApp({

@@ -8,13 +8,12 @@ import {
   SCORE_EVENT_DETAILS,
 } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 
 const LIVE_RACE = {
   status: 'live',
   timing: { Mika: { lapTimes: buildLapTimes([60_000, 61_000]) } },
 };
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderRoster(options) {
   const { user, services } = await renderApp({

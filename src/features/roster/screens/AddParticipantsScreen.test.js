@@ -6,9 +6,8 @@ import {
   mergeCollections,
 } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
-
-const getButton = name => screen.getByRole('button', { name });
 
 function renderScreen(options) {
   return renderApp({

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import packageManifest from '../../../../package.json';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 
-const getButton = name => screen.getByRole('button', { name });
 const getPointsField = position => screen.getByLabelText(`Points for position ${position}`);
 
 async function renderPointsSheet() {

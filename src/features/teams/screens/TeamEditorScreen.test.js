@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildEventCollections, buildParticipant } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
-
-const getButton = name => screen.getByRole('button', { name });
 
 function renderEditor({ teamId, collections } = {}) {
   return renderApp({
