@@ -12,6 +12,7 @@ import {
 } from './support/app';
 import { createEvent, getEventCard, openEvent, saveEventForm, startEvent } from './support/events';
 import { expect, test } from './support/fixtures';
+import { doubleTap } from './support/touch';
 
 const PLAYERS = ['Mika', 'Zoë', 'Dev'];
 
@@ -186,4 +187,17 @@ test('changing the sort scrolls a long list back to its first event', async ({ p
   await sortEvents(page, 'Name');
 
   await expect(getEventCard(page, 'Cup 1')).toBeInViewport();
+});
+
+test('a double tap on Save event does not start the event beneath it', async ({ page }) => {
+  await openApp(page, {
+    collections: buildEventCollections({ players: PLAYERS, hosts: ['Ravi'] }),
+  });
+  await openEvent(page, 'Friday Kart Cup');
+  await tapButton(page, 'Edit event');
+
+  await doubleTap(page, getButton(page, 'Save event'));
+
+  await expectToast(page, 'saved');
+  await expect(getButton(page, 'Start event')).toBeVisible();
 });

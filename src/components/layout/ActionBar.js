@@ -1,9 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { GUTTER, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { DoubleTapGuard } from '../DoubleTapGuard';
+import { useIsSheetOpen } from '../overlay/OpenSheetContext';
 import { Row } from '../Row';
 import { useBottomPadding } from './useBottomPadding';
+
+// Every screen and sheet has its main button at the bottom, so the bar is guarded each time it is
+// uncovered. Otherwise a double tap on "Save event" would also press "Start event" beneath it.
+function UncoveredGuard() {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
+  return isFocused && !isSheetOpen && <DoubleTapGuard />;
+}
 
 /** The bottom bar of a screen's main buttons. `hint` says why one of them is disabled. */
 export function ActionBar({ hint, children }) {
@@ -17,6 +28,7 @@ export function ActionBar({ hint, children }) {
         </AppText>
       ) : null}
       <Row gap={10}>{children}</Row>
+      <UncoveredGuard />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { GUTTER, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { useDialogs } from './DialogProvider';
+import { useSheetRegistration } from './OpenSheetContext';
 import { useToastClearance } from './ToastOffsetContext';
 import { useBackButton } from './useBackButton';
 import { useSheetMotion } from './useSheetMotion';
@@ -24,6 +25,7 @@ function SheetPanel({ title, subtitle, accessibilityLabel = title, onClose, chil
   const { confirmDiscard } = useDialogs();
   const [panelHeight, setPanelHeight] = useState(null);
   useToastClearance(panelHeight);
+  useSheetRegistration();
 
   const hasUnsavedInputRef = useRef(false);
   const confirmDismiss = useCallback(

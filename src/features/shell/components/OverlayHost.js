@@ -2,6 +2,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { Fill } from '../../../components/Fill';
 import { DialogProvider } from '../../../components/overlay/DialogProvider';
+import { OpenSheetProvider } from '../../../components/overlay/OpenSheetContext';
 import { ToastOffsetProvider } from '../../../components/overlay/ToastOffsetContext';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { ToastHost } from './ToastHost';
@@ -14,7 +15,9 @@ export function OverlayHost({ children }) {
       <Fill>
         <ToastOffsetProvider>
           <DialogProvider>
-            <Portal.Host>{children}</Portal.Host>
+            <OpenSheetProvider>
+              <Portal.Host>{children}</Portal.Host>
+            </OpenSheetProvider>
           </DialogProvider>
           <ToastHost />
         </ToastOffsetProvider>

@@ -16,7 +16,6 @@ import { selectEntryDirection } from '../grid/gridSelectors';
 import { GridView } from '../grid/GridView';
 import { PositionEditor } from '../positions/PositionEditor';
 import { StopwatchView } from '../stopwatch/StopwatchView';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { RoundActions } from './RoundActions';
 
 const POSITIONS_OPTION = { value: 'positions', label: 'Positions', icon: 'podium' };
@@ -38,8 +37,6 @@ export function LiveViews({ event, onFinished }) {
   );
   // null, { type: 'entrant', entrantId }, { type: 'cell', cell, returnSheet } or { type: 'review' }.
   const [sheet, setSheet] = useState(null);
-  // "Next round" lies beneath "Save and next", so it is guarded each time the grid's sheet closes.
-  const [entryCloseCount, setEntryCloseCount] = useState(0);
 
   const closeSheet = () => setSheet(null);
   const openEntrant = useCallback(entrantId => setSheet({ type: 'entrant', entrantId }), []);
@@ -63,12 +60,7 @@ export function LiveViews({ event, onFinished }) {
       />
       {view === 'grid' && (
         <DeferredContent>
-          <GridView
-            key={event.currentRound}
-            event={event}
-            onEntrantPress={openEntrant}
-            onEntryClose={() => setEntryCloseCount(count => count + 1)}
-          />
+          <GridView key={event.currentRound} event={event} onEntrantPress={openEntrant} />
         </DeferredContent>
       )}
       {view === 'positions' && (
@@ -79,10 +71,7 @@ export function LiveViews({ event, onFinished }) {
       {view === 'stopwatch' ? (
         <StopwatchView eventId={event.id} idleActions={roundActions} onEntrantPress={openEntrant} />
       ) : (
-        <ActionBar>
-          {roundActions}
-          {entryCloseCount > 0 && <DoubleTapGuard key={entryCloseCount} />}
-        </ActionBar>
+        <ActionBar>{roundActions}</ActionBar>
       )}
 
       {sheet?.type === 'entrant' && (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { SegmentedField } from '../../../components/form/SegmentedField';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -7,7 +8,6 @@ import { Sheet, SheetScrollView } from '../../../components/overlay/Sheet';
 import { formatPenalty } from '../../../domain/lapTime';
 import { FINISH_STATUSES } from '../../../domain/standingLabels';
 import { useRemoveEntrant } from '../../roster/useRemoveEntrant';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { EntrantHeading } from '../components/EntrantHeading';
 import { setFinishStatus } from '../entrantThunks';
 import { useStanding } from '../useStanding';

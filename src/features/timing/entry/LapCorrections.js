@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { AppText } from '../../../components/AppText';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { createStylesHook } from '../../../theme/ThemeContext';
 import { radii, spacing, TOUCH_TARGET } from '../../../theme/tokens';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { clearLapTime, mergeLapTimes, setLapValidity, splitLapTime } from '../lapThunks';
 
 /** The corrections of a filled cell. The sheet stays open and shows their effect. */

@@ -14,7 +14,7 @@ import { GridToolbar } from './GridToolbar';
 import { ValueGrid } from './ValueGrid';
 
 /** Live Control's editable grid, which opens on the current round. */
-export function GridView({ event, onEntrantPress, onEntryClose }) {
+export function GridView({ event, onEntrantPress }) {
   const store = useStore();
   const [round, setRound] = useState(event.currentRound);
   const [query, setQuery] = useState('');
@@ -36,7 +36,6 @@ export function GridView({ event, onEntrantPress, onEntryClose }) {
   function handleSheetClose(lastCell) {
     setOpenCell(null);
     setRevealedCell(lastCell);
-    onEntryClose();
   }
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ActionBar } from '../../../components/layout/ActionBar';
 import { useServices } from '../../../services/ServicesContext';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { startAllClocks } from './stopwatchThunks';
 import { useClockSummary } from './useClockSummary';
 import { useStopClock } from './useStopClock';
