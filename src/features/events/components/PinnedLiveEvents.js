@@ -50,8 +50,13 @@ export function PinnedLiveEvents() {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: MAX_VISIBLE_ROWS * (ROW_HEIGHT + spacing.sm) },
-  content: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingBottom: spacing.md },
+  list: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: MAX_VISIBLE_ROWS * (ROW_HEIGHT + spacing.sm),
+    marginBottom: spacing.sm,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
   row: {
     height: ROW_HEIGHT,
     flexDirection: 'row',

@@ -41,7 +41,7 @@ export function HomeScreen() {
           <Card>
             <EmptyStateContent
               title="Create your first event"
-              message="Add your players, record their laps and crown a winner. Everything stays on this phone."
+              message="Add players, time laps, crown a winner."
             >
               <NewEventButton />
             </EmptyStateContent>

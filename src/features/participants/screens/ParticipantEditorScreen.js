@@ -92,7 +92,7 @@ export function ParticipantEditorScreen({ navigation, route }) {
           <Banner
             tone="info"
             icon="information-outline"
-            message="Roles and team are chosen for each event, on its roster."
+            message="Set roles and team on each event’s roster."
           />
         )}
         {participant && (
