@@ -7,7 +7,9 @@ import { rejectOnTimeout } from './rejectOnTimeout';
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 
 // iOS takes its margins from `padding`, in points, not from @page, and defaults to a cream page.
-const IOS_PAGE_OPTIONS = { padding: 36, bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
+// `shouldPrintBackgrounds` is omitted because the library applies it to its web view off the main
+// thread. The report's `print-color-adjust` has the same effect.
+const IOS_PAGE_OPTIONS = { padding: 36, bgColor: '#FFFFFF' };
 
 // iOS never settles when its web view fails to load. Android's own 180 s timeout must fire first,
 // because it also resets the converter.
