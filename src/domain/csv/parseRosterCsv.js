@@ -132,5 +132,7 @@ export function parseRosterCsv(text) {
       rows.push(rosterRow);
     }
   }
-  return { rows, errors, ...describeLayout(sheet.header) };
+  const usesGamerTagsAsNames =
+    sheet.header !== null && !hasAnyColumn(sheet.header.columns, NAME_FIELDS);
+  return { rows, errors, usesGamerTagsAsNames, ...describeLayout(sheet.header) };
 }

@@ -52,6 +52,13 @@ export function PreviewStep({
       {refusal !== null && (
         <Banner tone="error" icon="alert-circle-outline" message={limitMessage ?? refusal} />
       )}
+      {sheet.usesGamerTagsAsNames && (
+        <Banner
+          tone="info"
+          icon="information-outline"
+          message="There is no Name column, so gamer tags become the names."
+        />
+      )}
       {canChooseRound && (
         <FieldFrame label="Import into" hint="The sheet has no Round column.">
           <Row>

@@ -33,6 +33,12 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('the preview says when gamer tags become the names', async () => {
+  const { user } = await renderImport();
+  await previewText(user, 'Seed,GamerTag\n1,zoomz');
+  expect(screen.getByText(/gamer tags become the names/)).toBeOnTheScreen();
+});
+
 test('a cancelled picker leaves the screen unchanged', async () => {
   const { services, user } = await renderImport();
   const initialTextCount = screen.getAllByText(/./).length;
