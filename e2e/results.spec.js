@@ -91,6 +91,14 @@ test('a table of 512 entrants mounts a bounded number of rows', async ({ page })
   ).toBeLessThan(40);
 });
 
+test('the podium is mounted when the confetti of Finish starts', async ({ page }) => {
+  await finishKartCup(page);
+
+  await page.getByTestId('confetti').waitFor();
+
+  expect(await page.getByRole('img', { name: /^Podium/ }).count()).toBe(1);
+});
+
 test('the confetti of Finish blocks no touch and does not repeat', async ({ page }) => {
   await finishKartCup(page);
   await expect(page.getByTestId('confetti')).toHaveCSS('pointer-events', 'none');

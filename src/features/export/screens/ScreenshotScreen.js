@@ -24,7 +24,7 @@ export function ScreenshotScreen({ navigation, route }) {
             title="Nothing to show yet"
             message="Add an entrant to this event, then take the screenshot."
           >
-            <Button label="Back to the event" variant="secondary" onPress={navigation.goBack} />
+            <Button label="Back to the event" onPress={navigation.goBack} />
           </EmptyState>
         )}
       </EventDataBoundary>

@@ -23,7 +23,7 @@ export function ReplayView({ event, onShowResults }) {
       title="No replay"
       message={`A replay needs lap times, and ${reason}.`}
     >
-      <Button label="Show results" variant="secondary" onPress={onShowResults} />
+      <Button label="Show results" onPress={onShowResults} />
     </EmptyState>
   );
 }

@@ -76,10 +76,12 @@ export function ResultsScreen({ navigation, route }) {
         style={styles.segments}
       />
       <EventDataBoundary eventId={eventId}>
-        <DeferredContent key={segment}>{contentBySegment[segment]}</DeferredContent>
+        <DeferredContent key={segment}>
+          {contentBySegment[segment]}
+          {isCelebrating && <Confetti onEnd={() => setIsCelebrating(false)} />}
+        </DeferredContent>
         {segment !== 'replay' && <ExportBar eventId={eventId} />}
       </EventDataBoundary>
-      {isCelebrating && <Confetti onEnd={() => setIsCelebrating(false)} />}
     </Screen>
   );
 }

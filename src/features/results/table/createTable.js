@@ -36,7 +36,7 @@ export function createTable(rows, rankingMethod, { width, fontScale = 1 }) {
     });
 
   const pointsTexts = rows.map(RESULT_COLUMNS.points.formatValue);
-  const pointsWidth = estimateWidth(pointsTexts, POINTS_METRICS, fontScale);
+  const pointsWidth = summary.hasPoints ? estimateWidth(pointsTexts, POINTS_METRICS, fontScale) : 0;
   const names = rows.map(row => row.name);
   const requiredWidth =
     FIXED_WIDTH +
