@@ -1,4 +1,4 @@
-import { buildLapTimes } from '../test/builders';
+import { buildLapTimes, SCORE_EVENT_DETAILS } from '../test/builders';
 import { expectToast, getButton, getText, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getFinishReview } from './support/positions';
@@ -56,6 +56,20 @@ test('a double tap that saves the last cell does not start the next round', asyn
   await expect(getText(page, 'Round 1 of 2')).toBeVisible();
 });
 
+test('a double tap that saves a finishing order does not start the next round', async ({
+  page,
+}) => {
+  await openLiveControl(page, { ...SCORE_EVENT_DETAILS, players: PLAYERS, rounds: 2 });
+  await tapButton(page, 'Tap in finishing order');
+  await page.getByRole('checkbox', { name: 'Bo' }).tap();
+  await page.getByRole('checkbox', { name: 'Ana' }).tap();
+
+  await doubleTap(page, getButton(page, 'Save round 1 scores'), { offsetX: 100 });
+
+  await expect(getSheet(page)).toBeHidden();
+  await expect(getText(page, 'Round 1 of 2')).toBeVisible();
+});
+
 test('a double tap on Start all leaves the tiles uncovered', async ({ page }) => {
   await openLiveControl(page, { players: PLAYERS });
   await openStopwatch(page);
@@ -71,7 +85,7 @@ test('a double tap on Finish event stops at the review', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openLiveControl(page, { players: PLAYERS, timing: BO_LAP });
 
-  await doubleTap(page, getText(page, 'Finish event'));
+  await doubleTap(page, getButton(page, 'Finish event'), { offsetX: 100 });
 
   await expect(getFinishReview(page)).toBeVisible();
 });

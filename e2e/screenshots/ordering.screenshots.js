@@ -66,6 +66,11 @@ test('a race in progress', async ({ page }) => {
   await openStopwatch(page);
   await recordLap(page, 'Ines Duarte', 0);
   await captureScreen(page, 'stopwatch-recorded');
+  await recordLap(page, 'Dev Rao', 90_000);
+  await captureScreen(page, 'stopwatch-outlier');
+  await tapButton(page, 'Stop clock');
+  await tapDialogButton(page, 'Stop clock');
+  await captureScreen(page, 'stopwatch-stopped');
 });
 
 test('a race with nothing recorded', async ({ page }) => {

@@ -36,15 +36,13 @@ export async function dragVertically(page, locator, distanceY) {
   await touch.release();
 }
 
-/** Taps twice at the centre of `locator`, whatever the first tap puts there. */
-export async function doubleTap(page, locator) {
+/** Taps twice `offsetX` right of the centre of `locator`, whatever the first tap puts there. */
+export async function doubleTap(page, locator, { offsetX = 0 } = {}) {
   await locator.tap({ trial: true });
   const { x, y } = await getCenter(locator);
+  const tapPoint = () => page.touchscreen.tap(x + offsetX, y);
   // The second tap does not wait for the first, so a busy page cannot lengthen the interval.
-  await Promise.all([
-    page.touchscreen.tap(x, y),
-    page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS).then(() => page.touchscreen.tap(x, y)),
-  ]);
+  await Promise.all([tapPoint(), page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS).then(tapPoint)]);
   await page.waitForTimeout(TAP_RESPONSE_MS);
 }
 

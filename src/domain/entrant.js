@@ -34,7 +34,7 @@ export function getEntrant({ entrants }, entrantId) {
 }
 
 /** Returns `entrant` with `fields`. A change to its ranking values clears its tie-break. */
-export function patchEntrant(entrant, fields, rankingMethod) {
+function patchEntrant(entrant, fields, rankingMethod) {
   const patchedEntrant = { ...entrant, ...fields };
   const isTieBreakStale =
     entrant.tieBreakIndex !== null &&

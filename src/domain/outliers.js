@@ -42,14 +42,24 @@ export function getReferenceMedianMs(entrants, { entrantId, round, lap }) {
   return calculateMedianMs(ownLaps.concat(listFieldLaps(otherEntrants, round)));
 }
 
+/** True when no lap is an outlier against any other, which saves sorting for their median. */
+function hasSteadyPace(lapTimes) {
+  const lapsMs = lapTimes.map(lapTime => lapTime.ms);
+  const [minMs, maxMs] = [Math.min(...lapsMs), Math.max(...lapsMs)];
+  return getOutlierKind(minMs, maxMs) === null && getOutlierKind(maxMs, minMs) === null;
+}
+
 /** Returns every flagged lap as `{ entrant, round, lap, ms, kind }`. */
 export function findOutliers(entrants) {
   const getFieldMedianMs = memoize(round => calculateMedianMs(listFieldLaps(entrants, round)));
 
   function findRoundOutliers(entrant, round) {
     const ownLaps = listRoundLaps(entrant.lapTimes, round);
-    const medianMs =
-      ownLaps.length >= MIN_OWN_LAP_COUNT ? calculateMedianMs(ownLaps) : getFieldMedianMs(round);
+    const usesOwnMedian = ownLaps.length >= MIN_OWN_LAP_COUNT;
+    if (usesOwnMedian && hasSteadyPace(ownLaps)) {
+      return [];
+    }
+    const medianMs = usesOwnMedian ? calculateMedianMs(ownLaps) : getFieldMedianMs(round);
     return ownLaps
       .filter(({ ms }) => getOutlierKind(ms, medianMs) !== null)
       .map(({ lap, ms }) => ({ entrant, round, lap, ms, kind: getOutlierKind(ms, medianMs) }));

@@ -69,7 +69,11 @@ export function LiveViews({ event, onFinished }) {
         </DeferredContent>
       )}
       {view === 'stopwatch' ? (
-        <StopwatchView eventId={event.id} idleActions={roundActions} onEntrantPress={openEntrant} />
+        <StopwatchView
+          eventId={event.id}
+          roundActions={roundActions}
+          onEntrantPress={openEntrant}
+        />
       ) : (
         <ActionBar>{roundActions}</ActionBar>
       )}

@@ -1,13 +1,16 @@
+import pick from 'lodash/pick';
 import range from 'lodash/range';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { createStylesHook } from '../../../theme/ThemeContext';
-import { selectFastestLapMs } from '../standingsSelectors';
-import { useStanding } from '../useStanding';
+import { selectFastestLapMs, selectStanding } from '../standingsSelectors';
 import { getLapCellContent, getScoreCellContent } from './cellContent';
 import { COLUMN_WIDTH, ROW_HEIGHT } from './gridMetrics';
 import { ValueCell } from './ValueCell';
+
+// Without `position`, so that an entrant who is only overtaken does not re-render.
+const CELL_FIELD_NAMES = ['name', 'finishStatus', 'lapTimes', 'lapCount', 'bestLapMs', 'scores'];
 
 /** The mounted cells of one entrant. Columns are the laps of `round`, or rounds when it is null. */
 export const ValueRow = memo(function ValueRow({
@@ -21,7 +24,10 @@ export const ValueRow = memo(function ValueRow({
   onCellPress,
 }) {
   const styles = useStyles();
-  const standing = useStanding(eventId, entrantId);
+  const standing = useSelector(
+    state => pick(selectStanding(state, eventId, entrantId), CELL_FIELD_NAMES),
+    shallowEqual,
+  );
   const fastestLapMs = useSelector(state => selectFastestLapMs(state, eventId));
 
   return (

@@ -1,17 +1,20 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
+import { Fill } from '../../../components/Fill';
 import { ActionBar } from '../../../components/layout/ActionBar';
+import { Row } from '../../../components/Row';
 import { useServices } from '../../../services/ServicesContext';
 import { startAllClocks } from './stopwatchThunks';
 import { useClockSummary } from './useClockSummary';
 import { useStopClock } from './useStopClock';
 
-export function StopwatchActions({ eventId, idleActions }) {
+export function StopwatchActions({ eventId, roundActions }) {
   const dispatch = useDispatch();
   const { clock, haptics } = useServices();
-  const { idleCount, runningCount } = useClockSummary(eventId);
+  const { idleCount, runningCount, fullCount } = useClockSummary(eventId);
   const stopClock = useStopClock(eventId);
   // The race is under way even if its start fails to save, so a retry reuses that instant.
   const [unsavedInstant, setUnsavedInstant] = useState(null);
@@ -35,16 +38,41 @@ export function StopwatchActions({ eventId, idleActions }) {
       </ActionBar>
     );
   }
+
+  // Lapped entrants are still waiting when the clock stops after the leaders have finished.
+  const canEndRound = runningCount === 0 && (idleCount === 0 || fullCount > 0);
   return (
     <ActionBar>
-      {runningCount > 0 && (
-        <Button label="Stop clock" icon="stop" variant="secondary" flex={1} onPress={stopClock} />
-      )}
-      {idleCount > 0 && (
-        <Button label="Start all" icon="play" flex={1} onPress={() => startAll(clock.getNow())} />
-      )}
-      {runningCount === 0 && idleCount === 0 && idleActions}
-      {runningCount > 0 && <DoubleTapGuard />}
+      <Fill style={styles.rows}>
+        {runningCount + idleCount > 0 && (
+          <Row gap={10}>
+            {runningCount > 0 && (
+              <Button
+                label="Stop clock"
+                icon="stop"
+                variant="secondary"
+                flex={1}
+                onPress={stopClock}
+              />
+            )}
+            {idleCount > 0 && (
+              <Button
+                label="Start all"
+                icon="play"
+                variant={canEndRound ? 'secondary' : 'primary'}
+                flex={1}
+                onPress={() => startAll(clock.getNow())}
+              />
+            )}
+          </Row>
+        )}
+        {canEndRound && <Row gap={10}>{roundActions}</Row>}
+      </Fill>
+      <DoubleTapGuard key={idleCount} />
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: 10 },
+});

@@ -15,8 +15,8 @@ import { StopwatchTile } from './StopwatchTile';
 
 const TILE_GAP = 10;
 
-/** One tile an entrant, in roster order. `idleActions` shows once nobody has a lap left to time. */
-export function StopwatchView({ eventId, idleActions, onEntrantPress }) {
+/** One tile an entrant, in roster order. `roundActions` shows once the round can end. */
+export function StopwatchView({ eventId, roundActions, onEntrantPress }) {
   const event = useSelector(state => selectEvent(state, eventId));
   const [query, setQuery] = useState('');
   const entrantIds = useSelector(state => selectMatchingEntrantIds(state, eventId, query));
@@ -52,7 +52,7 @@ export function StopwatchView({ eventId, idleActions, onEntrantPress }) {
             contentContainerStyle={styles.tiles}
           />
         )}
-        <StopwatchActions eventId={eventId} idleActions={idleActions} />
+        <StopwatchActions eventId={eventId} roundActions={roundActions} />
       </Fill>
     </>
   );

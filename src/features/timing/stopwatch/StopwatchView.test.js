@@ -88,6 +88,13 @@ describe('StopwatchView', () => {
     expect(getTile('Ana')).toHaveAccessibleName(/running/);
   });
 
+  test('offers Finish event after Stop clock leaves a lapped entrant idle', async () => {
+    const timing = { Ana: { lapTimes: buildLapTimes([67_500]) }, Ben: RUNNING };
+    const { pressButtons } = await renderStopwatch({ laps: 1, timing });
+    await pressButtons('Stop clock', 'Stop clock');
+    expect(getButton('Finish event')).toBeOnTheScreen();
+  });
+
   test('retries a failed Start all with the instant of the first press', async () => {
     silenceErrorLog();
     const { user, services } = await renderStopwatch();
