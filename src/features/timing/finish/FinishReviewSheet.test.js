@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildLapTimes, TEST_NOW } from '../../../../test/builders';
 import { renderLiveControl } from '../../../../test/renderLiveControl';
+import { getButton } from '../../../../test/screenQueries';
 
 const ANA_LAPS = { lapTimes: buildLapTimes([60_000, 60_000, 60_000]) };
 const BEN_LAPS = { lapTimes: buildLapTimes([61_000, 61_000]) };
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderReview(options) {
   const app = await renderLiveControl({ players: ['Ana', 'Ben'], ...options });

@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { buildLapTimes, buildScores, SCORE_EVENT_DETAILS } from '../../../../test/builders';
 import { renderLiveControl } from '../../../../test/renderLiveControl';
+import { getButton } from '../../../../test/screenQueries';
 
 const STEADY_LAPS = { lapTimes: buildLapTimes([60_000, 60_000]) };
 const UNEVEN_LAPS = { lapTimes: buildLapTimes([59_000, 65_000]) };
-
-const getButton = name => screen.getByRole('button', { name });
 
 async function renderEditor(options) {
   const app = await renderLiveControl({ players: ['Ana', 'Ben'], ...options });

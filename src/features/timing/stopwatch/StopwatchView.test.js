@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { buildLapTimes, TEST_NOW, toEntrantId } from '../../../../test/builders';
 import { renderLiveControl } from '../../../../test/renderLiveControl';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 
 const RUNNING = { clockStartedAt: TEST_NOW - 67_500, lapStartedAt: TEST_NOW - 67_500 };
 
-const getButton = name => screen.getByRole('button', { name });
 const getTile = name => getButton(new RegExp(`^${name}, P\\d`));
 
 async function renderStopwatch(options) {
