@@ -9,6 +9,7 @@ import {
 } from '../../../../test/builders';
 import { createTestStore } from '../../../../test/createTestStore';
 import { renderApp } from '../../../../test/renderApp';
+import { getButton } from '../../../../test/screenQueries';
 import { silenceErrorLog } from '../../../../test/silenceErrorLog';
 import { deleteParticipant } from '../../participants/participantThunks';
 
@@ -31,8 +32,6 @@ const SCORE_CUP = {
 function renderResults(options) {
   return renderApp({ route: ROUTE, collections: buildEventCollections({ ...RACE, ...options }) });
 }
-
-const getButton = name => screen.getByRole('button', { name });
 
 describe('results table', () => {
   test('labels each row with its medal, tags, marks, times and points', async () => {
