@@ -1,8 +1,8 @@
 import { buildLapTimes, SCORE_EVENT_DETAILS } from '../test/builders';
-import { expectToast, getButton, getText, tapButton } from './support/app';
+import { advanceClock, expectToast, getButton, getText, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getFinishReview } from './support/positions';
-import { openStopwatch, recordLap } from './support/stopwatch';
+import { openStopwatch, recordLap, startAll } from './support/stopwatch';
 import { getCell, getSheet, openLiveControl, tapDigits } from './support/timing';
 import { doubleTap, tapWithOverlap } from './support/touch';
 
@@ -88,4 +88,16 @@ test('a double tap on Finish event stops at the review', async ({ page }) => {
   await doubleTap(page, getButton(page, 'Finish event'), { offsetX: 100 });
 
   await expect(getFinishReview(page)).toBeVisible();
+});
+
+test('a double tap on a dialog button records no lap on the tile beneath', async ({ page }) => {
+  await openLiveControl(page, { players: [...'ABCDEFGHIJ'] });
+  await openStopwatch(page);
+  await startAll(page);
+  await advanceClock(page, 60_000);
+  await tapButton(page, 'Stop clock');
+
+  await doubleTap(page, getButton(page, 'Keep running'), { offsetX: 60 });
+
+  await expect(getButton(page, /running, 0 of 3 laps/)).toHaveCount(10);
 });

@@ -9,7 +9,7 @@ import { useExclusiveHandler } from './useExclusiveHandler';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'surfaceRaised', foreground: 'text' },
+  secondary: { background: 'surfaceRaised', foreground: 'text', border: 'border' },
   destructive: { background: 'errorTint', foreground: 'error' },
   text: { background: 'transparent', foreground: 'accentText' },
 };
@@ -29,7 +29,7 @@ export function Button({
   style,
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground, border = background } = VARIANTS[variant];
   const handlePress = useExclusiveHandler(onPress);
   return (
     <Touchable
@@ -40,7 +40,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
-        { backgroundColor: colors[background], flex },
+        { backgroundColor: colors[background], borderColor: colors[border], flex },
         style,
       ]}
     >
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
+    borderWidth: 1,
   },
   compact: { minHeight: TOUCH_TARGET },
   disabled: { opacity: 0.4 },

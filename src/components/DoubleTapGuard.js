@@ -13,5 +13,10 @@ export function DoubleTapGuard() {
     const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, []);
-  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return isActive && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />;
 }
+
+const styles = StyleSheet.create({
+  // On Android, gesture-handler passes touches through a view that has no background.
+  guard: { backgroundColor: 'rgba(0, 0, 0, 0.004)' },
+});

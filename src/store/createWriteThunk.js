@@ -1,3 +1,4 @@
+import { RuleError } from '../domain/RuleError';
 import { changesCommitted } from './dataActions';
 import { reportError } from './toastSlice';
 
@@ -9,7 +10,7 @@ export const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Nothing was changed, so tr
  * so `write` must not await another write thunk.
  *
  * The thunk never rejects: it resolves `{ isSuccess: true, value }`, or shows an error toast and
- * resolves `{ isSuccess: false }`.
+ * resolves `{ isSuccess: false, isRefusal }`, where a refusal is a RuleError.
  */
 export function createWriteThunk(write, failureMessage = SAVE_FAILURE_MESSAGE) {
   return payload =>
@@ -26,7 +27,7 @@ export function createWriteThunk(write, failureMessage = SAVE_FAILURE_MESSAGE) {
           return { isSuccess: true, value: await write(payload, context) };
         } catch (error) {
           dispatch(reportError(error, failureMessage));
-          return { isSuccess: false };
+          return { isSuccess: false, isRefusal: error instanceof RuleError };
         }
       });
     };

@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Dialog } from './Dialog';
 
 const DialogContext = createContext(null);
@@ -7,6 +8,7 @@ const DialogContext = createContext(null);
 export function DialogProvider({ children }) {
   const [requests, setRequests] = useState([]);
   const [request] = requests;
+  const [hasShownDialog, setHasShownDialog] = useState(false);
 
   const dialogs = useMemo(() => {
     function chooseAction(options) {
@@ -40,6 +42,7 @@ export function DialogProvider({ children }) {
 
   function handleChoose(value) {
     setRequests(pending => pending.filter(other => other !== request));
+    setHasShownDialog(true);
     request.resolve(value);
   }
 
@@ -47,6 +50,7 @@ export function DialogProvider({ children }) {
     <DialogContext value={dialogs}>
       {children}
       {request && <Dialog {...request.options} onChoose={handleChoose} />}
+      {hasShownDialog && !request && <DoubleTapGuard />}
     </DialogContext>
   );
 }

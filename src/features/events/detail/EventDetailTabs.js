@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { Fill } from '../../../components/Fill';
 import { ResultsTab } from '../../results/components/ResultsTab';
 import { EventTeamsTab } from '../../roster/components/EventTeamsTab';
@@ -18,7 +19,9 @@ export const EventDetailTabs = memo(function EventDetailTabs({ eventId, isFinish
         onChange={setSelectedLabel}
       />
       <Fill>
-        <SelectedTab eventId={eventId} />
+        <DeferredContent key={selectedLabel}>
+          <SelectedTab eventId={eventId} />
+        </DeferredContent>
       </Fill>
     </>
   );

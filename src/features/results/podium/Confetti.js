@@ -3,7 +3,7 @@ import ConfettiCannon from 'react-native-confetti-cannon';
 import { PALETTE } from '../../../domain/palette';
 import { MEDAL_GRADIENTS, spacing } from '../../../theme/tokens';
 
-const PARTICLE_COUNT = 80;
+const PARTICLE_COUNT = 60;
 const COLORS = [...MEDAL_GRADIENTS.gold, ...PALETTE.slice(0, 5).map(({ color }) => color)];
 
 /** Fires once over its parent. Touches pass through it. */

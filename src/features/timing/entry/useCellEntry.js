@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { useDialogs } from '../../../components/overlay/DialogProvider';
 import { useSheetDismissGuard } from '../../../components/overlay/Sheet';
 import { useExclusiveHandler } from '../../../components/useExclusiveHandler';
 import { isCellFilled } from '../../../domain/cells';
 import { useServices } from '../../../services/ServicesContext';
+import { useConfirmRetry } from '../useConfirmRetry';
 import { useStanding } from '../useStanding';
 import { useUndoListener } from './useUndoListener';
 
@@ -30,7 +30,7 @@ export function useCellEntry({
   onClose,
 }) {
   const { haptics } = useServices();
-  const { confirmAction } = useDialogs();
+  const confirmRetry = useConfirmRetry();
   const [entry, setEntry] = useState({ cell: initialCell, input: emptyInput, error: null });
   // Two keys can be released between renders, so handlers read the entry from this ref.
   const entryRef = useRef(entry);
@@ -61,18 +61,6 @@ export function useCellEntry({
     return nextCell ? openCell(nextCell) : onClose();
   }
 
-  // A dialog interrupts the typing, which would otherwise put the next value in the failed cell.
-  function confirmRetry() {
-    return confirmAction({
-      icon: 'alert-circle-outline',
-      tone: 'error',
-      title: 'That wasn’t saved',
-      message: `What you typed for ${standing.name} is still here.`,
-      confirmLabel: 'Save again',
-      cancelLabel: 'Keep editing',
-    });
-  }
-
   async function saveInput(nextCell) {
     const { cell, input } = entryRef.current;
     const { value, error } = parseInput(input);
@@ -89,7 +77,9 @@ export function useCellEntry({
     haptics.triggerHaptic(isSuccess ? 'success' : 'error');
     if (!isSuccess) {
       openCell(cell, input);
-      if (await confirmRetry()) {
+      // A dialog interrupts the typing, which would otherwise put the next value in the failed cell.
+      const message = `What you typed for ${standing.name} is still here.`;
+      if (await confirmRetry({ message, cancelLabel: 'Keep editing' })) {
         await saveInput(nextCell);
       }
     } else if (nextCell) {

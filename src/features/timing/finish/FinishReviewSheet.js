@@ -7,6 +7,7 @@ import { Sheet, SheetScrollView } from '../../../components/overlay/Sheet';
 import { Row } from '../../../components/Row';
 import { usesLaps } from '../../../domain/event';
 import { createFinishReview } from '../../../domain/finishReview';
+import { waitForPaint } from '../../../utils/waitForPaint';
 import { selectEvent } from '../../events/eventsSlice';
 import { finishEvent } from '../../events/eventStatusThunks';
 import { PointsSchemeSheet } from '../../settings/components/PointsSchemeSheet';
@@ -35,13 +36,17 @@ export function FinishReviewSheet({ eventId, onClose, onOpenCell, onOpenPosition
     [event, entrants, standings],
   );
   const confirmClockStop = useConfirmClockStop(eventId);
+  const [isFinishing, setIsFinishing] = useState(false);
   const [isEditingPoints, setIsEditingPoints] = useState(false);
 
   async function handleFinishPress() {
     if (!(await confirmClockStop())) {
       return;
     }
+    setIsFinishing(true);
+    await waitForPaint();
     const { isSuccess } = await dispatch(finishEvent({ eventId }));
+    setIsFinishing(false);
     if (isSuccess) {
       onClose();
       onFinished();
@@ -91,7 +96,13 @@ export function FinishReviewSheet({ eventId, onClose, onOpenCell, onOpenPosition
           flex={1}
           onPress={onClose}
         />
-        <Button label="Finish" isDisabled={review.isBlocked} flex={1} onPress={handleFinishPress} />
+        <Button
+          label="Finish"
+          isDisabled={review.isBlocked}
+          isLoading={isFinishing}
+          flex={1}
+          onPress={handleFinishPress}
+        />
         <DoubleTapGuard />
       </Row>
     </Sheet>

@@ -68,5 +68,6 @@ test.each([
   const store = await createRaceStore(options);
   expect(await store.dispatch(setRankingMethod({ eventId, rankingMethod }))).toEqual({
     isSuccess: false,
+    isRefusal: true,
   });
 });

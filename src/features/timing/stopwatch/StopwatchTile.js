@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { getLapHighlight } from '../../../domain/lapHighlight';
 import { findLastLap, getClockState, isRepeatTap } from '../../../domain/stopwatch';
 import { useServices } from '../../../services/ServicesContext';
@@ -10,6 +10,7 @@ import { useStanding } from '../useStanding';
 import { recordStopwatchTap } from './stopwatchThunks';
 import { formatTileLabel } from './tileContent';
 import { TileFace } from './TileFace';
+import { useSaveInstant } from './useSaveInstant';
 import { useTileGesture } from './useTileGesture';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -19,8 +20,8 @@ const ACCESSIBILITY_ACTIONS = [
 const ACCESSIBILITY_HINTS = { idle: 'Starts their lap', running: 'Records their lap' };
 
 function EntrantTile({ event, standing, onEntrantPress }) {
-  const dispatch = useDispatch();
-  const { clock, haptics } = useServices();
+  const saveInstant = useSaveInstant();
+  const { clock } = useServices();
   const { id: eventId, currentRound: round } = event;
   const clockState = getClockState(standing, event);
   const lastLap = findLastLap(standing, round);
@@ -38,9 +39,7 @@ function EntrantTile({ event, standing, onEntrantPress }) {
       openEntrant();
       return;
     }
-    const tap = { eventId, entrantId: standing.id, round, instant };
-    const { isSuccess } = await dispatch(recordStopwatchTap(tap));
-    haptics.triggerHaptic(isSuccess ? 'success' : 'error');
+    await saveInstant(recordStopwatchTap({ eventId, entrantId: standing.id, round, instant }));
   }
 
   const { gesture, isPressed } = useTileGesture({

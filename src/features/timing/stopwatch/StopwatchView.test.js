@@ -95,13 +95,23 @@ describe('StopwatchView', () => {
     expect(getButton('Finish event')).toBeOnTheScreen();
   });
 
+  test('retries a failed lap with the instant of its tap', async () => {
+    silenceErrorLog();
+    const { user, services } = await renderStopwatch({ timing: { Ana: RUNNING } });
+    services.database.injectFailure(1);
+    await tapTile('Ana');
+    services.clock.advanceTime(5000);
+    await user.press(getButton('Save again'));
+    expect(getTile('Ana')).toHaveAccessibleName(/last lap 01:07\.500/);
+  });
+
   test('retries a failed Start all with the instant of the first press', async () => {
     silenceErrorLog();
     const { user, services } = await renderStopwatch();
     services.database.injectFailure(1);
     await user.press(getButton('Start all'));
     services.clock.advanceTime(5000);
-    await user.press(getButton('Retry'));
+    await user.press(getButton('Save again'));
     expect(screen.getByRole('timer')).toHaveTextContent('00:05.0');
   });
 });
