@@ -66,7 +66,8 @@ export function getLapSummary(lapTimes) {
 export function summarizeEntrant(entrant) {
   const { lapCount, totalMs, bestLapMs } = entrant.lapSummary ?? getLapSummary(entrant.lapTimes);
   const totalScore = entrant.scores.length === 0 ? null : sumBy(entrant.scores, 'score');
-  return { ...entrant, lapCount, totalMs, bestLapMs, totalScore };
+  // Without a JIT, this is faster than a spread followed by new properties.
+  return Object.assign({}, entrant, { lapCount, totalMs, bestLapMs, totalScore });
 }
 
 function compareSortItems(first, second) {
